@@ -1,0 +1,16 @@
+export type SerialQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A failure affects only its caller. */
+export function createSerialQueue(): SerialQueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = tail.then(task);
+    tail = result.then(
+      () => undefined,
+      () => undefined,
+    );
+    return result;
+  };
+}
