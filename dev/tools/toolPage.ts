@@ -60,7 +60,7 @@ export async function runInToolPage<PageModule extends object>(
   const server = await serveDirectory(directory);
   try {
     const page = await browser.newPage();
-    await page.route('**/input?*', (route) =>
+    await page.route(/\/input\?/, (route) =>
       readFile(new URL(route.request().url()).searchParams.get('path')!).then(
         (body) => route.fulfill({ body }),
         () => route.abort(),

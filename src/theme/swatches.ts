@@ -5,6 +5,7 @@ export interface Swatch {
 
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
+export const GRAY = '#8b8d98';
 
 /** Solid colours that "Colour by person" assigns, in order. */
 export const personSwatches: Swatch[] = [
@@ -26,6 +27,6 @@ export const personSwatches: Swatch[] = [
 export const fillSwatches: Swatch[] = [
   { name: 'Black', color: BLACK },
   { name: 'White', color: WHITE },
-  { name: 'Grey', color: '#8b8d98' },
+  { name: 'Grey', color: GRAY },
   ...personSwatches,
 ];

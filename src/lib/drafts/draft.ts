@@ -45,6 +45,7 @@ export function createDraft(id: string, sourceRefs: SourceImage[]): Draft {
     suggestions: [],
     scanState: 'none',
     layout,
+    colorByPerson: false,
     createdAt: timestamp,
     updatedAt: timestamp,
   };

@@ -112,6 +112,7 @@ export const draftSchema = z.object({
   suggestions: z.array(suggestionSchema),
   scanState: z.enum(['none', 'scanning', 'done', 'failed']),
   layout: combineLayoutSchema.nullable(),
+  colorByPerson: z.boolean(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });

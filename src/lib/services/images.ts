@@ -20,7 +20,10 @@ export interface ImagePicker {
 }
 
 export interface IncomingShares {
-  /** Also delivers the share that launched the app. Returns the unsubscriber. */
+  /**
+   * Also delivers the share that launched the app. `images` is empty when a
+   * share held no readable image. Returns the unsubscriber.
+   */
   subscribe(listener: (images: IncomingImage[]) => void): () => void;
 }
 

@@ -6,6 +6,7 @@ import {
   type SkCanvas,
   type SkImage,
   type SkRect,
+  type SkSurface,
 } from '@shopify/react-native-skia';
 import type { Size } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
@@ -38,17 +39,21 @@ export function decodeImage(bytes: Uint8Array): SkImage {
   return image;
 }
 
-/**
- * Draws on a CPU surface, since a GPU surface aborts past the texture limit.
- * The caller disposes the image.
- */
-export function drawToImage(
-  { width, height }: Size,
-  draw: (canvas: SkCanvas) => void,
-): SkImage {
+/** A CPU surface, since a GPU surface aborts past the texture limit. */
+export function createSurface({ width, height }: Size): SkSurface {
   'worklet';
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Cannot allocate ${width}x${height} surface`);
+  return surface;
+}
+
+/** The caller disposes the image. */
+export function drawToImage(
+  size: Size,
+  draw: (canvas: SkCanvas) => void,
+): SkImage {
+  'worklet';
+  const surface = createSurface(size);
   return runAndDispose(surface, () => {
     draw(surface.getCanvas());
     return surface.makeImageSnapshot();

@@ -1,0 +1,31 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { getInputUrl, runInToolPage } from '../toolPage';
+
+interface Job {
+  input: string;
+  output: string;
+  redactions: unknown;
+}
+
+const [jobsPath] = process.argv.slice(2);
+if (!jobsPath) {
+  console.error('Usage: npm run -s render -- JOBS.json');
+  process.exit(2);
+}
+const jobs: Job[] = JSON.parse(readFileSync(jobsPath, 'utf8'));
+
+void runInToolPage<typeof import('./page')>(
+  require.resolve('./page'),
+  async ({ renderJob }) => {
+    for (const { input, output, redactions } of jobs) {
+      try {
+        const png = await renderJob(getInputUrl(input), redactions);
+        writeFileSync(output, png, 'base64');
+      } catch (error) {
+        const [message] = (error as Error).message.split('\n    at ');
+        console.error(`${input}: ${message}`);
+        process.exitCode = 1;
+      }
+    }
+  },
+);

@@ -1,0 +1,173 @@
+import {
+  Skia,
+  type SkPicture,
+  type SkSurface,
+  type SkTypeface,
+} from '@shopify/react-native-skia';
+import { createSerialQueue } from '@/lib/async/serialQueue';
+import type { TaskOptions } from '@/lib/async/task';
+import { getCropRect } from '@/lib/geometry/crop';
+import { getFullRect, type Size } from '@/lib/geometry/rect';
+import type { Draft, Rect } from '@/lib/schemas/draft';
+import type { Services } from '@/lib/services';
+import { encodePng, runAndDispose, toSkRect } from '@/lib/skia/images';
+import { buildScene } from '@/lib/stitching/scene';
+import { GRAY } from '@/theme/swatches';
+import { rotateCanvas } from './canvas';
+import { getExportScale, getScaledSize } from './exportSize';
+import { mapPatchToOutput } from './outputMapping';
+import { findPageRegions } from './pages';
+import { paintPatch } from './paintPatch';
+import { listPatches, type Patch } from './patches';
+import { type RegionRequest, renderRegion } from './renderRegion';
+import { createSourceReader } from './sourceReader';
+import { loadWatermarkTypeface, paintWatermark } from './watermark';
+
+export interface RenderedImage extends Size {
+  png: Uint8Array;
+}
+
+export interface ExportOptions extends TaskOptions {
+  format: 'single' | 'pages';
+  hasWatermark: boolean;
+}
+
+export interface Renderer {
+  renderExport(draft: Draft, options: ExportOptions): Promise<RenderedImage[]>;
+  /** A small redacted PNG of the top of the crop. */
+  renderOverview(draft: Draft): Promise<Uint8Array>;
+  /** Reads the colours that `recordPatches` needs. True if any was missing. */
+  loadSummaries(draft: Draft): Promise<boolean>;
+  /**
+   * The chosen patches in pixels of the working image. One whose summary is not
+   * loaded yet is flat grey. The caller disposes the picture.
+   */
+  recordPatches(draft: Draft, isChosen: (patch: Patch) => boolean): SkPicture;
+  clearCache(): Promise<void>;
+}
+
+const OVERVIEW_WIDTH = 480;
+const MAX_OVERVIEW_ASPECT_RATIO = 2.25;
+
+function encodeSurface(surface: SkSurface): Uint8Array {
+  'worklet';
+  return runAndDispose(surface.makeImageSnapshot(), encodePng);
+}
+
+function getOverviewRequest(crop: Rect): RegionRequest {
+  const maxSide = Math.ceil(
+    Math.min(crop.w, crop.h) * MAX_OVERVIEW_ASPECT_RATIO,
+  );
+  const region = {
+    ...crop,
+    w: Math.min(crop.w, maxSide),
+    h: Math.min(crop.h, maxSide),
+  };
+  const scale = Math.min(1, OVERVIEW_WIDTH / Math.min(region.w, region.h));
+  return {
+    region,
+    outputSize: getScaledSize(region, scale),
+    filterScale: scale / getExportScale(crop),
+  };
+}
+
+export function createRenderer(
+  services: Pick<Services, 'draftFiles' | 'backgroundRunner'>,
+): Renderer {
+  const reader = createSourceReader(services);
+  const runner = services.backgroundRunner;
+  const context = { reader, runner };
+  const enqueue = createSerialQueue();
+  let typeface: SkTypeface | undefined;
+
+  function renderPng(
+    draft: Draft,
+    request: RegionRequest,
+    hasWatermark: boolean,
+  ): Promise<Uint8Array> {
+    return renderRegion(context, draft, request, async (surface) => {
+      if (hasWatermark) {
+        typeface ??= await loadWatermarkTypeface();
+        await runner.runWorklet(paintWatermark, surface, typeface);
+      }
+      return runner.runWorklet(encodeSurface, surface);
+    });
+  }
+
+  async function renderExport(
+    draft: Draft,
+    { format, hasWatermark, signal, onProgress }: ExportOptions,
+  ): Promise<RenderedImage[]> {
+    const regions =
+      format === 'pages'
+        ? await findPageRegions(context, draft, signal)
+        : [getCropRect(draft)];
+    const images: RenderedImage[] = [];
+    for (const [index, region] of regions.entries()) {
+      const outputSize = getScaledSize(region, getExportScale(region));
+      const request: RegionRequest = {
+        region,
+        outputSize,
+        signal,
+        onProgress: (progress) =>
+          onProgress?.((index + progress) / regions.length),
+      };
+      const png = await renderPng(draft, request, hasWatermark);
+      images.push({ ...outputSize, png });
+    }
+    return images;
+  }
+
+  async function loadSummaries(draft: Draft): Promise<boolean> {
+    const patches = listPatches(buildScene(draft), draft.redactions);
+    const missingPatches = patches.filter(
+      (patch) =>
+        patch.style !== 'solid' && !reader.getCachedSummary(patch, patches),
+    );
+    // Grouped by source, so that each is decoded once.
+    for (const source of draft.sourceRefs) {
+      for (const patch of missingPatches) {
+        if (patch.source !== source) continue;
+        await enqueue(() => reader.loadSummary(patch, patches));
+      }
+    }
+    return missingPatches.length > 0;
+  }
+
+  function recordPatches(
+    draft: Draft,
+    isChosen: (patch: Patch) => boolean,
+  ): SkPicture {
+    const scene = buildScene(draft);
+    const { layoutSize } = scene;
+    const mapping = {
+      layoutRegion: getFullRect(layoutSize),
+      outputSize: layoutSize,
+    };
+    const patches = listPatches(scene, draft.redactions);
+    const filterScale = 1 / getExportScale(getCropRect(draft));
+    return runAndDispose(Skia.PictureRecorder(), (recorder) => {
+      const canvas = recorder.beginRecording(toSkRect(getFullRect(draft)));
+      rotateCanvas(canvas, layoutSize, draft.rotation);
+      for (const patch of patches.filter(isChosen)) {
+        const summary = reader.getCachedSummary(patch, patches);
+        const color = patch.style === 'solid' ? patch.color : GRAY;
+        const outputPatch = mapPatchToOutput(patch, summary, mapping);
+        paintPatch(canvas, { ...outputPatch, color }, filterScale);
+      }
+      return recorder.finishRecordingAsPicture();
+    });
+  }
+
+  return {
+    renderExport: (draft, options) =>
+      enqueue(() => renderExport(draft, options)),
+    renderOverview: (draft) =>
+      enqueue(() =>
+        renderPng(draft, getOverviewRequest(getCropRect(draft)), false),
+      ),
+    loadSummaries,
+    recordPatches,
+    clearCache: () => enqueue(async () => reader.clearCache()),
+  };
+}
