@@ -1,0 +1,82 @@
+import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
+import { clampValue, type Size } from '@/lib/geometry/rect';
+import { createMedianLookup, fillBackground, NO_SEED } from './background';
+
+// Fainter marks, such as dividers and JPEG noise, are not raised to black.
+const MIN_INK_CONTRAST = 64;
+
+/** A length wider than a text stroke, from the likely pixel density. */
+function getBlockSize({ width, height }: Size): number {
+  const logicalWidth = height > width ? 400 : 1200;
+  return Math.round(7 * clampValue(width / logicalWidth, 1.6, 3.5));
+}
+
+/** Each pixel's distance in colour from the background behind it. */
+function measureContrast(bitmap: Bitmap, blockSize: number): Uint8Array {
+  const { pixels, width, height } = bitmap;
+  const seeds = fillBackground(bitmap, blockSize);
+  const getMedianPixel = createMedianLookup(bitmap, Math.round(blockSize / 3));
+  const contrasts = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    for (let start = 0; start < width; start++) {
+      if (seeds[row + start] !== NO_SEED) continue;
+      let end = start;
+      while (end < width && seeds[row + end] === NO_SEED) end++;
+      // A longer run is a photo or a small button, with its own background.
+      const isGlyph = start > 0 && end - start <= 3 * blockSize;
+      for (let x = start; x < end; x++) {
+        const background = isGlyph
+          ? seeds[row + start - 1]
+          : getMedianPixel(x, y);
+        contrasts[row + x] = getColorDistance(pixels, row + x, background);
+      }
+      start = end;
+    }
+  }
+  return contrasts;
+}
+
+/** Scales `contrasts` by their local peak, so that grey text is as dark as black. */
+function normalizeContrast(
+  contrasts: Uint8Array,
+  { width, height }: Size,
+  cellSize: number,
+): Uint8Array {
+  // A border of one cell spares the bounds checks.
+  const columnCount = Math.ceil(width / cellSize) + 2;
+  const peaks = new Uint8Array(
+    columnCount * (Math.ceil(height / cellSize) + 2),
+  );
+  const getCell = (index: number): number =>
+    (Math.floor(index / width / cellSize) + 1) * columnCount +
+    Math.floor((index % width) / cellSize) +
+    1;
+  for (let index = 0; index < contrasts.length; index++) {
+    if (contrasts[index] === 0) continue;
+    const cell = getCell(index);
+    peaks[cell] = Math.max(peaks[cell], contrasts[index]);
+  }
+  const dilatePeaks = (values: Uint8Array, step: number): Uint8Array =>
+    values.map((value, cell) =>
+      Math.max(value, values[cell - step] ?? 0, values[cell + step] ?? 0),
+    );
+  const localPeaks = dilatePeaks(dilatePeaks(peaks, 1), columnCount);
+  const ink = new Uint8Array(contrasts.length);
+  for (let index = 0; index < contrasts.length; index++) {
+    if (contrasts[index] === 0) continue;
+    const peak = Math.max(localPeaks[getCell(index)], MIN_INK_CONTRAST);
+    ink[index] = (255 * contrasts[index]) / peak;
+  }
+  return ink;
+}
+
+/**
+ * How much ink each pixel holds, from 0 to 255, whatever the colours of text
+ * and background. Tesseract alone applies one threshold to the whole image.
+ */
+export function extractInk(bitmap: Bitmap): Uint8Array {
+  const blockSize = getBlockSize(bitmap);
+  const contrasts = measureContrast(bitmap, blockSize);
+  return normalizeContrast(contrasts, bitmap, blockSize >> 1);
+}

@@ -1,0 +1,24 @@
+import path from 'node:path';
+import { getInputUrl, runInToolPage } from '../toolPage';
+import type * as ScanPage from './page';
+
+const files = process.argv.slice(2);
+if (files.length === 0) {
+  console.error('Usage: npm run -s scan -- IMAGE...');
+  process.exit(2);
+}
+
+void runInToolPage<typeof ScanPage>(
+  path.join(__dirname, 'page.ts'),
+  async (page) => {
+    for (const file of files) {
+      try {
+        const suggestions = await page.scanImage(getInputUrl(file));
+        console.log(JSON.stringify({ file, suggestions }));
+      } catch (error) {
+        console.error(`${file}: ${String(error).split('\n')[0]}`);
+        process.exitCode = 1;
+      }
+    }
+  },
+);
