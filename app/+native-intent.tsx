@@ -1,0 +1,4 @@
+/** No screen is a link target. The iOS share extension's link opens Home too. */
+export function redirectSystemPath(): string {
+  return '/';
+}
