@@ -22,6 +22,9 @@ export const fonts = {
   emphasis: 'JetBrainsMono_500Medium',
 } as const;
 
+/** Every glyph of JetBrains Mono is this share of the font size wide. */
+export const GLYPH_ADVANCE = 0.6;
+
 /** [font size, line height] in dp. */
 export const typeScale = {
   display: [24, 34],

@@ -34,3 +34,8 @@ export function applyTimeout<Result>(
     void promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+/** Records an error that the caller has handled, or can go on without. */
+export function logFailure(error: unknown): undefined {
+  console.warn(error);
+}

@@ -11,11 +11,9 @@ import { projectParts } from '@/lib/stitching/placement';
 import { buildScene, type Scene } from '@/lib/stitching/scene';
 import { WHITE } from '@/theme/swatches';
 
-export const OVERVIEW_PREFIX = 'overview-';
-
 /** Image views cache by URI, so each revision of a picture gets a new path. */
 export function createOverviewPath(draftId: string): string {
-  return `${draftId}/${OVERVIEW_PREFIX}${randomUUID()}.png`;
+  return `${draftId}/overview-${randomUUID()}.png`;
 }
 
 function createLayout(sources: SourceImage[]): CombineLayout {

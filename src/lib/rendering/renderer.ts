@@ -36,13 +36,19 @@ export interface Renderer {
   renderExport(draft: Draft, options: ExportOptions): Promise<RenderedImage[]>;
   /** A small redacted PNG of the top of the crop. */
   renderOverview(draft: Draft): Promise<Uint8Array>;
-  /** Reads the colours that `recordPatches` needs. True if any was missing. */
-  loadSummaries(draft: Draft): Promise<boolean>;
+  hasAllSummaries(draft: Draft): boolean;
+  /** Reads the colours that `recordPatches` needs. */
+  loadSummaries(draft: Draft): Promise<void>;
   /**
-   * The chosen patches in pixels of the working image. One whose summary is not
-   * loaded yet is flat grey. The caller disposes the picture.
+   * The chosen patches in pixels of the working image, or with `unitRect` as the
+   * unit square. A patch is flat grey until its summary is loaded. The caller
+   * disposes the picture.
    */
-  recordPatches(draft: Draft, isChosen: (patch: Patch) => boolean): SkPicture;
+  recordPatches(
+    draft: Draft,
+    isChosen: (patch: Patch) => boolean,
+    unitRect?: Rect,
+  ): SkPicture;
   clearCache(): Promise<void>;
 }
 
@@ -118,25 +124,28 @@ export function createRenderer(
     return images;
   }
 
-  async function loadSummaries(draft: Draft): Promise<boolean> {
-    const patches = listPatches(buildScene(draft), draft.redactions);
-    const missingPatches = patches.filter(
+  function listMissingPatches(patches: Patch[]): Patch[] {
+    return patches.filter(
       (patch) =>
         patch.style !== 'solid' && !reader.getCachedSummary(patch, patches),
     );
-    // Grouped by source, so that each is decoded once.
-    for (const source of draft.sourceRefs) {
-      for (const patch of missingPatches) {
-        if (patch.source !== source) continue;
-        await enqueue(() => reader.loadSummary(patch, patches));
-      }
-    }
-    return missingPatches.length > 0;
+  }
+
+  async function loadSummaries(draft: Draft): Promise<void> {
+    const patches = listPatches(buildScene(draft), draft.redactions);
+    // Sorted by source, so that each is decoded once.
+    const missingPatches = listMissingPatches(patches).sort(
+      (a, b) =>
+        draft.sourceRefs.indexOf(a.source) - draft.sourceRefs.indexOf(b.source),
+    );
+    for (const patch of missingPatches)
+      await reader.loadSummary(patch, patches);
   }
 
   function recordPatches(
     draft: Draft,
     isChosen: (patch: Patch) => boolean,
+    unitRect: Rect = { x: 0, y: 0, w: 1, h: 1 },
   ): SkPicture {
     const scene = buildScene(draft);
     const { layoutSize } = scene;
@@ -148,6 +157,8 @@ export function createRenderer(
     const filterScale = 1 / getExportScale(getCropRect(draft));
     return runAndDispose(Skia.PictureRecorder(), (recorder) => {
       const canvas = recorder.beginRecording(toSkRect(getFullRect(draft)));
+      canvas.scale(1 / unitRect.w, 1 / unitRect.h);
+      canvas.translate(-unitRect.x, -unitRect.y);
       rotateCanvas(canvas, layoutSize, draft.rotation);
       for (const patch of patches.filter(isChosen)) {
         const summary = reader.getCachedSummary(patch, patches);
@@ -166,7 +177,10 @@ export function createRenderer(
       enqueue(() =>
         renderPng(draft, getOverviewRequest(getCropRect(draft)), false),
       ),
-    loadSummaries,
+    hasAllSummaries: (draft) =>
+      listMissingPatches(listPatches(buildScene(draft), draft.redactions))
+        .length === 0,
+    loadSummaries: (draft) => enqueue(() => loadSummaries(draft)),
     recordPatches,
     clearCache: () => enqueue(async () => reader.clearCache()),
   };

@@ -9,12 +9,11 @@ import {
 } from '@shopify/react-native-skia';
 import { runAndDispose } from '@/lib/skia/images';
 import { BLACK, WHITE } from '@/theme/swatches';
+import { GLYPH_ADVANCE } from '@/theme/tokens';
 
 const WATERMARK_TEXT = 'Blotshot';
 const FONT_SIZE_RATIO = 0.03;
 const OPACITY = 0.6;
-// Every glyph of JetBrains Mono advances by 0.6 of the font size.
-const GLYPH_ADVANCE = 0.6;
 
 export async function loadWatermarkTypeface(): Promise<SkTypeface> {
   const typeface = await loadData(JetBrainsMono_500Medium, (data) =>

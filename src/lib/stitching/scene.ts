@@ -35,6 +35,15 @@ export interface Scene {
 
 export type SceneInput = Pick<Draft, 'sourceRefs' | 'layout' | 'rotation'>;
 
+export function orderSources(
+  sources: SourceImage[],
+  order: string[],
+): SourceImage[] {
+  return order.flatMap((assetId) =>
+    sources.filter((source) => source.assetId === assetId),
+  );
+}
+
 function getActiveSeams({ mode, order, seams }: CombineLayout): Seam[] {
   if (mode !== 'vertical') return [];
   return order.flatMap(
@@ -111,11 +120,7 @@ export function buildScene({
   layout,
   rotation,
 }: SceneInput): Scene {
-  const sources = layout
-    ? layout.order.flatMap((assetId) =>
-        sourceRefs.filter((source) => source.assetId === assetId),
-      )
-    : sourceRefs;
+  const sources = layout ? orderSources(sourceRefs, layout.order) : sourceRefs;
   const seams = layout ? getActiveSeams(layout) : [];
   const slices =
     layout?.mode === 'tiled'

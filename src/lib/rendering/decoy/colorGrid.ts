@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { clampValue, getFullRect, type Size } from '@/lib/geometry/rect';
+import type { Rect } from '@/lib/schemas/draft';
 import { FLAT_TOLERANCE } from './content';
 import {
   getColorDistance,
