@@ -1,0 +1,1 @@
+export { AlwaysHideScreen as default } from '@/components/settings/AlwaysHideScreen';
