@@ -27,7 +27,7 @@ const primitivesZone = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['build', 'ios', 'android', 'dev/web/public', '**/.expo'] },
+  { ignores: ['build', 'ios', 'android', 'dev/web/{public,dist}', '**/.expo'] },
   expoConfig,
   prettierConfig,
   {

@@ -7,6 +7,11 @@ export interface BlobPersistence {
   deleteBlobs(paths: string[]): Promise<void>;
 }
 
+/** An object URL has no name of its own, so `getUri` puts it in the fragment. */
+export function getFileName(uri: string): string {
+  return new URL(uri).hash.slice(1);
+}
+
 /** A file store over blobs. Without `persistence` it lives in memory. */
 export function createBlobFileStore(persistence?: BlobPersistence): FileStore {
   const blobs = new Map(persistence?.initialEntries);
@@ -39,7 +44,7 @@ export function createBlobFileStore(persistence?: BlobPersistence): FileStore {
         objectUrls.get(path) ??
         URL.createObjectURL(blobs.get(path) ?? new Blob());
       objectUrls.set(path, url);
-      return url;
+      return `${url}#${path.split('/').at(-1)}`;
     },
     hasFile: (path) => blobs.has(path),
     readFile: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
