@@ -1,6 +1,7 @@
 import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
 import { clampValue, type Size } from '@/lib/geometry/rect';
 import { createMedianLookup, fillBackground, NO_SEED } from './background';
+import { eraseBoundaries, eraseRules } from './clutter';
 
 // Fainter marks, such as dividers and JPEG noise, are not raised to black.
 const MIN_INK_CONTRAST = 64;
@@ -12,9 +13,12 @@ function getBlockSize({ width, height }: Size): number {
 }
 
 /** Each pixel's distance in colour from the background behind it. */
-function measureContrast(bitmap: Bitmap, blockSize: number): Uint8Array {
+function measureContrast(
+  bitmap: Bitmap,
+  seeds: Int32Array,
+  blockSize: number,
+): Uint8Array {
   const { pixels, width, height } = bitmap;
-  const seeds = fillBackground(bitmap, blockSize);
   const getMedianPixel = createMedianLookup(bitmap, Math.round(blockSize / 3));
   const contrasts = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
@@ -77,6 +81,9 @@ function normalizeContrast(
  */
 export function extractInk(bitmap: Bitmap): Uint8Array {
   const blockSize = getBlockSize(bitmap);
-  const contrasts = measureContrast(bitmap, blockSize);
+  const seeds = fillBackground(bitmap, blockSize);
+  const contrasts = measureContrast(bitmap, seeds, blockSize);
+  eraseBoundaries(contrasts, bitmap, seeds, blockSize >> 1);
+  eraseRules(contrasts, bitmap, 4 * blockSize);
   return normalizeContrast(contrasts, bitmap, blockSize >> 1);
 }

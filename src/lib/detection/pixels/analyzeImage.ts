@@ -5,6 +5,7 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import {
+  clampValue,
   getFullRect,
   inflateRect,
   mapRect,
@@ -47,8 +48,8 @@ const MAX_CANDIDATE_PIXELS = 130_000;
 const MAX_CANDIDATE_COUNT = 3;
 
 const MIN_OUTLINE_GRADIENT = 14;
+const MIN_REDUCED_PICTURE_SIDE = 11;
 // In source pixels.
-const MIN_PICTURE_SIDE = 20;
 const MIN_CODE_HEIGHT = 36;
 
 /** Draws each `picture` of `image` at its `target`, on white. */
@@ -90,6 +91,12 @@ function readRegion(
   return { ...size, pixels: runAndDispose(reduced, readPixels) };
 }
 
+/** Phone screens are dense, so their smallest avatars are larger than a desktop's. */
+function getMinPictureSide({ w, h }: Rect): number {
+  'worklet';
+  return h > w ? clampValue(w / 25, 20, 42) : 20;
+}
+
 function analyzeDecodedImage(image: SkImage): ImageAnalysis {
   'worklet';
   const bounds = getFullRect({ width: image.width(), height: image.height() });
@@ -129,7 +136,10 @@ function analyzeDecodedImage(image: SkImage): ImageAnalysis {
       bitmap: readRegion(image, rect, MAX_CANDIDATE_PIXELS, FilterMode.Linear),
     }));
 
-  const minSide = Math.max(MIN_PICTURE_SIDE * scale, 12);
+  const minSide = Math.max(
+    getMinPictureSide(bounds) * scale,
+    MIN_REDUCED_PICTURE_SIDE,
+  );
   const pictures = findPictureRegions(bitmap, gradients, outlines, minSide)
     .map(mapToSource)
     .filter((picture) => !isMostlyInside(picture, codes));

@@ -1,74 +1,11 @@
 import { getArea, getCoveredRatio } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
 import { getElongation, removeNestedRects } from '../regions';
-import { type Bitmap, getColorDistance } from './bitmap';
+import type { Bitmap } from './bitmap';
 import { findComponents } from './components';
+import { isPhotoLike, isShaded } from './photoTest';
 
 const CELL_SIZE = 4;
-const SAMPLES_PER_SIDE = 24;
-const TONE_TOLERANCE = 14;
-
-/** Photos shade gradually, whereas interfaces are flat or sharp. */
-function isShaded(gradient: number): boolean {
-  'worklet';
-  return gradient >= 2 && gradient <= 48;
-}
-
-/** Pixel indices on a grid over the ellipse inscribed in `rect`. */
-function sampleEllipse(rect: Rect, width: number): number[] {
-  'worklet';
-  const stepX = Math.ceil(rect.w / SAMPLES_PER_SIDE);
-  const stepY = Math.ceil(rect.h / SAMPLES_PER_SIDE);
-  const samples: number[] = [];
-  for (let y = 0; y < rect.h; y += stepY) {
-    for (let x = 0; x < rect.w; x += stepX) {
-      const radius = Math.hypot((x + 1) / rect.w - 0.5, (y + 1) / rect.h - 0.5);
-      if (radius <= 0.46) samples.push((rect.y + y) * width + rect.x + x);
-    }
-  }
-  return samples;
-}
-
-function removeDominantTone(
-  pixels: Bitmap['pixels'],
-  samples: number[],
-): number[] {
-  'worklet';
-  const counts = new Uint16Array(4096);
-  let dominantSample = 0;
-  let dominantCount = 0;
-  for (const sample of samples) {
-    const bin =
-      ((pixels[sample * 4] >> 4) << 8) |
-      (pixels[sample * 4 + 1] & 0xf0) |
-      (pixels[sample * 4 + 2] >> 4);
-    if (++counts[bin] > dominantCount) {
-      dominantCount = counts[bin];
-      dominantSample = sample;
-    }
-  }
-  return samples.filter(
-    (sample) =>
-      getColorDistance(pixels, sample, dominantSample) > TONE_TOLERANCE,
-  );
-}
-
-/** Text and icons are mostly two tones, and have little shading. */
-function isPhotoLike(
-  { pixels, width }: Bitmap,
-  gradients: Uint8Array,
-  rect: Rect,
-): boolean {
-  'worklet';
-  const samples = sampleEllipse(rect, width);
-  const shaded = samples.filter((sample) => isShaded(gradients[sample]));
-  if (shaded.length < 0.25 * samples.length) return false;
-  const foreground = removeDominantTone(pixels, samples);
-  return (
-    foreground.length >= 0.4 * samples.length &&
-    removeDominantTone(pixels, foreground).length >= 0.28 * samples.length
-  );
-}
 
 function findShadedRegions(bitmap: Bitmap, gradients: Uint8Array): Rect[] {
   'worklet';

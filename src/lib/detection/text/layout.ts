@@ -23,6 +23,7 @@ export interface TextLine extends TextMetrics {
 // Distances in cap heights.
 const MAX_WORD_GAP = 1.6;
 const MAX_BASELINE_OFFSET = 0.45;
+const MAX_ROW_OFFSET = 1.2;
 const MAX_NEIGHBOUR_DISTANCE = 6;
 
 function createLine(words: RecognizedWord[]): TextLine {
@@ -93,9 +94,11 @@ function linkNeighbours(lines: TextLine[]): void {
       const [left, right] =
         upper.rect.x < lower.rect.x ? [upper, lower] : [lower, upper];
       const distance = getCenter(lower.rect).y - getCenter(upper.rect).y;
-      if (distance < 0.8 * Math.max(upper.capHeight, lower.capHeight)) {
-        linkRowNeighbours(left, right);
-      } else if (getHorizontalGap(left.rect, right.rect) < 0) {
+      const capHeight = Math.max(upper.capHeight, lower.capHeight);
+      if (getHorizontalGap(left.rect, right.rect) >= 0) {
+        if (distance < MAX_ROW_OFFSET * capHeight)
+          linkRowNeighbours(left, right);
+      } else if (distance > capHeight / 2) {
         upper.below ??= lower;
         lower.above = upper;
       }

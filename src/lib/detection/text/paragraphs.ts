@@ -33,7 +33,7 @@ export function getNextLine(line: TextLine): TextLine | undefined {
   return below?.above === line &&
     below.baseline - line.baseline <= MAX_LINE_PITCH * line.capHeight &&
     // The size of a few characters cannot be estimated.
-    (below.text.length <= 3 || getSizeRatio(line, below) <= MAX_SIZE_RATIO) &&
+    (below.text.length <= 5 || getSizeRatio(line, below) <= MAX_SIZE_RATIO) &&
     areAligned(line, below)
     ? below
     : undefined;

@@ -18,3 +18,37 @@ export function getSpanWords({ line, start, end }: TextSpan): LineWord[] {
 export function doSpansOverlap(a: TextSpan, b: TextSpan): boolean {
   return a.line === b.line && a.start < b.end && b.start < a.end;
 }
+
+export function getTextBefore({ line, start }: TextSpan): string {
+  return line.text.slice(0, start);
+}
+
+export function getTextAfter({ line, end }: TextSpan): string {
+  return line.text.slice(end);
+}
+
+/** Whether at most an icon, which engines read as a character or two, precedes. */
+export function isAtLineStart(span: TextSpan): boolean {
+  return /^\W*(?:(?![A-Za-z][a-z] )\S{1,2} \W*)?$/.test(getTextBefore(span));
+}
+
+/** Whether at most an icon or a count such as "(2)" follows. */
+export function isAtLineEnd(span: TextSpan): boolean {
+  return /^\W*(?: (?![a-z]{2})\S{1,2}| ?\(\w+\))?\W*$/.test(getTextAfter(span));
+}
+
+/** One span for each line that `spans` touch, from top to bottom. */
+export function mergeSpans(spans: TextSpan[]): TextSpan[] {
+  const spanByLine = new Map<TextLine, TextSpan>();
+  for (const span of spans) {
+    const { line, start, end } = spanByLine.get(span.line) ?? span;
+    spanByLine.set(line, {
+      line,
+      start: Math.min(start, span.start),
+      end: Math.max(end, span.end),
+    });
+  }
+  return [...spanByLine.values()].sort(
+    (a, b) => a.line.baseline - b.line.baseline,
+  );
+}

@@ -1,0 +1,95 @@
+import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
+import type { Size } from '@/lib/geometry/rect';
+import { NO_SEED } from './background';
+
+const MIN_BOUNDARY_CONTRAST = 28;
+const MIN_RULE_CONTRAST = 16;
+
+/** Consecutive pixels of a row or column, `step` apart in the pixel array. */
+interface Run {
+  start: number;
+  step: number;
+  length: number;
+}
+
+/** Calls `visit` for each horizontal and vertical run of non-zero `mask`. */
+function forEachRun(
+  mask: Uint8Array,
+  { width, height }: Size,
+  visit: (run: Run) => void,
+): void {
+  const scanLine = (first: number, step: number, count: number): void => {
+    let length = 0;
+    for (let offset = 0; offset <= count; offset++) {
+      if (offset < count && mask[first + offset * step]) {
+        length++;
+      } else if (length > 0) {
+        visit({ start: first + (offset - length) * step, step, length });
+        length = 0;
+      }
+    }
+  };
+  for (let y = 0; y < height; y++) scanLine(y * width, 1, width);
+  for (let x = 0; x < width; x++) scanLine(x, width, height);
+}
+
+function eraseRun(contrasts: Uint8Array, { start, step, length }: Run): void {
+  for (let offset = 0; offset < length; offset++) {
+    contrasts[start + offset * step] = 0;
+  }
+}
+
+/** Erases the anti-aliased edges of bubbles, which Tesseract reads as brackets. */
+export function eraseBoundaries(
+  contrasts: Uint8Array,
+  bitmap: Bitmap,
+  seeds: Int32Array,
+  maxThickness: number,
+): void {
+  const unfilled = contrasts.map((_, index) =>
+    Number(seeds[index] === NO_SEED),
+  );
+  forEachRun(unfilled, bitmap, (run) => {
+    const before = seeds[run.start - run.step];
+    const after = seeds[run.start + run.length * run.step];
+    if (
+      run.length <= maxThickness &&
+      before >= 0 &&
+      after >= 0 &&
+      getColorDistance(bitmap.pixels, before, after) >= MIN_BOUNDARY_CONTRAST
+    ) {
+      eraseRun(contrasts, run);
+    }
+  });
+}
+
+/** Erases dividers, borders and underlines, which distort the words they touch. */
+export function eraseRules(
+  contrasts: Uint8Array,
+  size: Size,
+  minLength: number,
+): void {
+  const marks = contrasts.map((contrast) =>
+    Number(contrast >= MIN_RULE_CONTRAST),
+  );
+  const maxThickness = Math.ceil(minLength / 16);
+  const isThin = (index: number, step: number): boolean => {
+    let thickness = 1;
+    for (const direction of [step, -step]) {
+      let next = index + direction;
+      for (; marks[next] && thickness <= maxThickness; next += direction)
+        thickness++;
+    }
+    return thickness <= maxThickness;
+  };
+  forEachRun(marks, size, ({ start, step, length }) => {
+    if (length < minLength) return;
+    // Where a descender crosses an underline, the mark is thick and stays.
+    const thinIndices = Array.from(
+      { length },
+      (_, offset) => start + offset * step,
+    ).filter((index) => isThin(index, step === 1 ? size.width : 1));
+    if (thinIndices.length < 0.6 * length) return;
+    for (const index of thinIndices) contrasts[index] = 0;
+  });
+}

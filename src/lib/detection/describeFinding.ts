@@ -1,0 +1,45 @@
+import type { Rect, SuggestionType } from '@/lib/schemas/draft';
+import type { Detection } from './finding';
+import type { PersonFinding } from './names/personKeys';
+import { getTextBox } from './text/boxes';
+import { getSpanText, type TextSpan } from './text/spans';
+
+const MASK = '••••';
+const UNSPACED_TYPES: SuggestionType[] = ['email', 'link', 'secret'];
+// In cap heights: about two letters.
+const NAME_WIDTH_STEP = 1.5;
+
+/** The last characters tell long values apart in the review list. */
+function maskText(type: SuggestionType, text: string): string {
+  if (type !== 'card' && type !== 'secret' && type !== 'code') return text;
+  const characters = text.replace(/\s/g, '');
+  const isLong = characters.length >= (type === 'card' ? 12 : 24);
+  return isLong ? `${MASK} ${characters.slice(-4)}` : MASK + MASK;
+}
+
+/** Rounds the width up as far as the next word allows, to blur the name's length. */
+function getNameBox(span: TextSpan): Rect {
+  const box = getTextBox(span);
+  const { words, right, capHeight } = span.line;
+  const step = NAME_WIDTH_STEP * capHeight;
+  const obstacle = words.find(({ start }) => start >= span.end) ?? right;
+  const availableWidth = obstacle ? obstacle.rect.x - box.x : Infinity;
+  const roundedWidth = Math.ceil(box.w / step) * step;
+  return roundedWidth <= availableWidth ? { ...box, w: roundedWidth } : box;
+}
+
+export function describeFinding({
+  spans,
+  ...finding
+}: PersonFinding): Detection {
+  const { type, confidence } = finding;
+  const text = spans
+    .map(getSpanText)
+    .join(UNSPACED_TYPES.includes(type) ? '' : ' ');
+  return {
+    ...finding,
+    boxes: spans.map(type === 'name' ? getNameBox : getTextBox),
+    text: maskText(type, text),
+    confidence: Math.round(confidence * 100) / 100,
+  };
+}

@@ -1,0 +1,154 @@
+import type { TextSpan } from '../text/spans';
+import { hasClass, isNameLike, type Token } from './tokens';
+import { NAME_PARTICLES } from './vocabulary';
+
+/** Adjacent words that could be one name. */
+export interface NameCandidate extends TextSpan {
+  /** Without particles. */
+  tokens: Token[];
+  /** The other words of the same capitalised phrase. */
+  leadingTokens: Token[];
+  trailingTokens: Token[];
+}
+
+const MAX_NAME_WORDS = 5;
+
+function getGapText(left: Token, right: Token): string {
+  return left.line.text.slice(left.end, right.start);
+}
+
+function areAdjacent(left: Token, right: Token): boolean {
+  const gap = getGapText(left, right);
+  if (hasClass(left, 'initial')) return /^\.? ?$/.test(gap);
+  // Tickets print SURNAME/GIVEN.
+  return (
+    gap === ' ' ||
+    (gap === '/' && left.letterCase === 'upper' && left.key.length > 1)
+  );
+}
+
+function isParticle(token: Token | undefined): boolean {
+  return (
+    token !== undefined &&
+    NAME_PARTICLES.has(token.key) &&
+    !hasClass(token, 'initial')
+  );
+}
+
+/** Splits `tokens` into the runs of adjacent ones that pass `isMember`. */
+function findRuns(
+  tokens: Token[],
+  isMember: (token: Token) => boolean,
+): Token[][] {
+  const runs: Token[][] = [];
+  let previous: Token | undefined;
+  for (const token of tokens.filter(isMember)) {
+    if (previous && areAdjacent(previous, token))
+      runs[runs.length - 1].push(token);
+    else runs.push([token]);
+    previous = token;
+  }
+  return runs;
+}
+
+function canStartName(token: Token, next: Token | undefined): boolean {
+  if (hasClass(token, 'initial')) {
+    return (
+      next !== undefined &&
+      (getGapText(token, next).startsWith('.') || next.letterCase === 'upper')
+    );
+  }
+  if (isParticle(token) && token.key.length > 1 && token.key !== 'do') {
+    if (isNameLike(next) || isParticle(next)) return true;
+  }
+  if (token.letterCase === 'lower') return false;
+  // Two capitals before a name are the initials in its avatar.
+  if (
+    token.letterCase === 'upper' &&
+    token.key.length <= 2 &&
+    next?.letterCase !== 'upper'
+  )
+    return false;
+  return !hasClass(token, 'word', 'stopWord');
+}
+
+function canContinueName(
+  name: Token[],
+  token: Token,
+  isLastOfPhrase: boolean,
+): boolean {
+  if (hasClass(token, 'initial')) return token.text !== 'I';
+  if (isParticle(token)) return true;
+  const previous = name[name.length - 1];
+  if (token.letterCase === 'upper' && previous.letterCase === 'title') {
+    return token.key.length > 3 && isNameLike(token);
+  }
+  // Any word can be a surname, but only a first name vouches for it.
+  if (hasClass(token, 'word')) {
+    return (
+      isLastOfPhrase && name.length === 1 && hasClass(previous, 'givenName')
+    );
+  }
+  return !hasClass(token, 'stopWord');
+}
+
+function createCandidate(
+  phrase: Token[],
+  from: number,
+  to: number,
+): NameCandidate {
+  const words = phrase.slice(from, to);
+  return {
+    line: words[0].line,
+    start: words[0].start,
+    end: words[words.length - 1].end,
+    tokens: words.filter(
+      (token, index) =>
+        !isParticle(token) ||
+        token.letterCase !== 'lower' ||
+        index === words.length - 1 ||
+        token.key === 'ben',
+    ),
+    leadingTokens: phrase.slice(0, from),
+    trailingTokens: phrase
+      .slice(to)
+      .filter(({ letterCase }) => letterCase !== 'lower'),
+  };
+}
+
+function splitPhrase(phrase: Token[]): NameCandidate[] {
+  const candidates: NameCandidate[] = [];
+  for (let from = 0; from < phrase.length; from++) {
+    if (!canStartName(phrase[from], phrase[from + 1])) continue;
+    let to = from + 1;
+    while (
+      to < phrase.length &&
+      canContinueName(
+        phrase.slice(from, to),
+        phrase[to],
+        to === phrase.length - 1,
+      )
+    )
+      to++;
+    while (to > from + 1 && phrase[to - 1].letterCase === 'lower') to--;
+    candidates.push(createCandidate(phrase, from, to));
+    from = to - 1;
+  }
+  return candidates;
+}
+
+/** The possible names among the `tokens` of one line. */
+export function findNameCandidates(tokens: Token[]): NameCandidate[] {
+  const capitalized = findRuns(
+    tokens,
+    (token) => token.letterCase !== 'lower' || isParticle(token),
+  );
+  const lowerCase = findRuns(
+    tokens,
+    (token) => token.letterCase === 'lower' && isNameLike(token),
+  );
+  return [
+    ...capitalized.flatMap(splitPhrase),
+    ...lowerCase.map((run) => createCandidate(run, 0, run.length)),
+  ].filter((candidate) => candidate.tokens.length <= MAX_NAME_WORDS);
+}

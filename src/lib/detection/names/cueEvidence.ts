@@ -1,0 +1,96 @@
+import { getNextLine } from '../text/paragraphs';
+import { joinAlternatives } from '../text/patterns';
+import {
+  getTextAfter,
+  getTextBefore,
+  isAtLineEnd,
+  isAtLineStart,
+  type TextSpan,
+} from '../text/spans';
+
+function createPrefixPattern(cues: string): RegExp {
+  return new RegExp(`(?:^|[^a-z])${joinAlternatives(cues)}[,:.!]?\\s?$`, 'i');
+}
+
+function createSuffixPattern(cues: string): RegExp {
+  return new RegExp(`^\\s${joinAlternatives(cues)}\\b`);
+}
+
+/** Words in front of a name, with the weight of their evidence. */
+const PREFIX_CUES: [RegExp, number][] = [
+  [
+    createPrefixPattern(
+      'mrs?, ms, mx, miss, dr, prof, sir, mme, herr, frau, sra?, aunt, auntie, uncle',
+    ),
+    0.55,
+  ],
+  [
+    createPrefixPattern(`
+      hi, hiya, hey, hello, dear, hola, hallo, bonjour, ciao, thanks, thank\\syou, thx,
+      cheers, congrats, congratulations, welcome(?:\\sback)?, morning, afternoon,
+      evening, birthday, bye, sorry, regards, sincerely, best(?=,), love(?=,),
+      name\\sis, named, cc, attn, ~`),
+    0.35,
+  ],
+  [
+    createPrefixPattern(`
+      \\w+(?:ed|en|t)\\sby, (?:reply|repli|assign|talk|spoke|speak|sent|thank)\\w*\\sto,
+      (?:from|to)(?=:), with, tell, told, ask, asked, call, called, text, ping, message,
+      meet, met, invited?, added, copy, paid, pay, saw, remind, contact, ran\\sinto,
+      i['’]m, i\\sam, it['’]s, this\\sis, friend, brother, sister, son, daughter, wife,
+      husband, colleague, boss, driver, coach`),
+    0.25,
+  ],
+  [
+    createPrefixPattern(
+      'in, at, near, the, an?, your, my, our, on, via, using, visit(?:ed)?',
+    ),
+    -0.2,
+  ],
+];
+
+const SUFFIX_CUES: [RegExp, number][] = [
+  [/^,? ?[<(]?[\w.+-]*@\w/, 0.4],
+  [
+    createSuffixPattern(`
+      said, says, wrote, writes, replied, commented, liked, likes, reacted, joined,
+      left, added, invited, mentioned, shared, sent, posted, reposted, retweeted,
+      followed, started, accepted, approved, requested, assigned, opened, merged,
+      committed, edited, changed, paid, owes, called, asked, told, wants, thinks,
+      knows?, tagged, is\\s(?:typing|out|off|away|on|here|arriving|coming),
+      and\\s(?:I|\\d+\\sothers?)`),
+    0.3,
+  ],
+  [/^['’]s\b|^,? (?:can|could|do|did|are|will|have) you\b/, 0.2],
+];
+
+/** The text before `span`, with the previous line if that runs on into it. */
+function getPrecedingText(span: TextSpan): string {
+  const { above } = span.line;
+  const runsOn =
+    above && (getNextLine(above) === span.line || above.text.endsWith(','));
+  return `${runsOn && /,$| [a-z]+$/.test(above.text) ? above.text : ''}\n${getTextBefore(span)}`.slice(
+    -24,
+  );
+}
+
+/** How strongly the words around `span` say that it names a person. */
+export function scoreCues(span: TextSpan): number {
+  const before = getPrecedingText(span);
+  const after = getTextAfter(span);
+  const nextText = span.start > 0 ? (getNextLine(span.line)?.text ?? '') : '';
+  const prefixScore =
+    PREFIX_CUES.find(([pattern]) => pattern.test(before))?.[1] ?? 0;
+  const suffixScore =
+    SUFFIX_CUES.find(([pattern]) =>
+      pattern.test(`${after}\n${nextText}`),
+    )?.[1] ?? 0;
+  const isSpeaker =
+    isAtLineStart(span) && /^: \D/.test(after) && !isAtLineEnd(span);
+  return prefixScore + suffixScore + (isSpeaker ? 0.25 : 0);
+}
+
+/** Only a proper noun is capitalised after a lower-case word. */
+export function isMidSentence(span: TextSpan): boolean {
+  return /(?:^|\s)[a-z']{2,},?\s$/.test(getPrecedingText(span));
+}

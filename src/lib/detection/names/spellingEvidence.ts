@@ -1,0 +1,116 @@
+import { isCalendarWord } from '../text/dates';
+import { foldText } from '../text/folding';
+import { getSpanText, getTextAfter, getTextBefore } from '../text/spans';
+import type { NameCandidate } from './candidates';
+import { isListed } from './lexicon';
+import { hasClass, isNameLike, type Token } from './tokens';
+import { NON_PERSON_SUFFIXES, PLACE_PREFIXES } from './vocabulary';
+
+const SINGLE_WORD_SCORES: Partial<Record<Token['wordClass'], number>> = {
+  givenName: 0.5,
+  surname: 0.35,
+  unknown: 0.25,
+  ambiguous: 0.25,
+  possibleSurname: 0.05,
+};
+
+function scoreSingleWord({ key, wordClass, letterCase }: Token): number {
+  const isPopular = wordClass === 'givenName' && isListed('popularNames', key);
+  const score = isPopular ? 0.6 : (SINGLE_WORD_SCORES[wordClass] ?? -1);
+  // Icons and photos are misread as short words, and acronyms are short too.
+  if (key.length <= 2) return score - (letterCase === 'title' ? 0.35 : 1);
+  if (letterCase === 'upper') return score - (key.length <= 4 ? 0.4 : 0.15);
+  return key.length === 3 && !isListed('popularNames', key)
+    ? score - 0.15
+    : score;
+}
+
+function scoreFullName(tokens: Token[]): number {
+  const words = tokens.filter((token) => !hasClass(token, 'initial'));
+  const [first, ...rest] = words;
+  if (!words.some(({ key }) => key.length >= 3))
+    return rest.length > 0 ? 0.15 : -1;
+  if (rest.length === 0) {
+    const hasFullStop = tokens.some(
+      (token) => token !== first && getTextAfter(token).startsWith('.'),
+    );
+    return scoreSingleWord(first) + (hasFullStop ? 0.3 : 0.05);
+  }
+  const hasListedName = words.some(
+    (token) => token.key.length >= 3 && hasClass(token, 'givenName', 'surname'),
+  );
+  if (hasClass(first, 'givenName')) {
+    if (rest.some(isNameLike)) return hasListedName ? 0.85 : 0.55;
+    return (
+      scoreSingleWord({ ...first, letterCase: 'title' }) +
+      (hasClass(rest[0], 'word') ? -0.1 : 0.15)
+    );
+  }
+  if (hasClass(first, 'ambiguous')) {
+    if (rest.some(isNameLike)) return 0.7;
+    return rest.every(({ key }) => isListed('surnames', key)) ? 0.45 : 0.3;
+  }
+  if (words.filter(isNameLike).length >= 2) return hasListedName ? 0.7 : 0.5;
+  if (hasListedName) return 0.45;
+  return words.some(isNameLike) ? 0.3 : 0.1;
+}
+
+function isNonPerson(candidate: NameCandidate): boolean {
+  const { tokens, leadingTokens, trailingTokens } = candidate;
+  const last = tokens[tokens.length - 1];
+  const isSurname =
+    hasClass(tokens[0], 'givenName', 'unknown', 'ambiguous') &&
+    isListed('surnames', last.key);
+  return (
+    (tokens.length > 1 && NON_PERSON_SUFFIXES.has(last.key) && !isSurname) ||
+    trailingTokens
+      .slice(0, 2)
+      .some(({ key }) => NON_PERSON_SUFFIXES.has(key)) ||
+    [...leadingTokens.slice(-1), ...tokens.slice(0, -1).slice(0, 1)].some(
+      ({ key }) => PLACE_PREFIXES.has(key),
+    )
+  );
+}
+
+function isDate(candidate: NameCandidate): boolean {
+  return (
+    candidate.tokens.every(({ key }) => isCalendarWord(key)) &&
+    (/(?:\d\w{0,2}\.?|\b(?:in|on|of|since|until|last|next|this)) ?$/.test(
+      getTextBefore(candidate),
+    ) ||
+      /^[.,]? ?(?:\w{3} )?\d(?!\d?:)/.test(getTextAfter(candidate)))
+  );
+}
+
+/** Whether other capitalised words make it part of a title or product name. */
+function isInsideTitle({
+  leadingTokens,
+  trailingTokens,
+}: NameCandidate): boolean {
+  // The first word of a sentence is capitalised anyway.
+  return [...leadingTokens.slice(1), ...trailingTokens.slice(0, 1)].some(
+    (token) =>
+      hasClass(token, 'word') &&
+      token.key.length >= 3 &&
+      !isCalendarWord(token.key),
+  );
+}
+
+/** How much the words of `candidate` look like a name, from -1 to 1. */
+export function scoreSpelling(candidate: NameCandidate): number {
+  if (isDate(candidate)) return -1;
+  const { tokens } = candidate;
+  const key = foldText(getSpanText(candidate));
+  let score =
+    tokens.length === 1 ? scoreSingleWord(tokens[0]) : scoreFullName(tokens);
+  if (tokens[0].letterCase === 'lower') score -= 0.3;
+  if (isNonPerson(candidate)) score -= 0.6;
+  else if (isInsideTitle(candidate)) score -= 0.2;
+  if (isListed('places', key) || isListed('brands', key)) {
+    if (isListed('popularNames', key)) score -= 0.2;
+    else
+      score -=
+        isListed('givenNames', key) || isListed('surnames', key) ? 0.3 : 0.7;
+  }
+  return score;
+}
