@@ -8,6 +8,9 @@ export interface CaseTruth {
   kind: string;
   /** One per seam; null if the shots do not overlap. */
   shifts: (number | null)[];
+  /** The heights of the fixed bars, one per shot. */
+  headers?: number[];
+  footers?: number[];
 }
 
 /** The paths of the PNG files in `directory`, in name order. */

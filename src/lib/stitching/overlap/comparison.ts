@@ -4,31 +4,46 @@ import {
   PATCH_HEIGHT,
   ROUNDING_TOLERANCE,
 } from './patches';
+import { getQuantile } from './quantile';
 import type { ShotPair } from './shotPair';
 
-/** The overlap at one shift. The lists hold patches of the upper shot. */
+/** The overlap at one shift. Patches are the upper shot's, in ascending order. */
 export interface Comparison {
   shift: number;
+  /** The error that any patch may have, in luma levels. */
+  baseTolerance: number;
   /** The typical error of a matching patch, as a ratio of its contrast. */
   noise: number;
-  /** Textured patches that match at `shift`, in ascending order. */
+  /** Indexed by patch. */
+  errors: Uint16Array;
+  /** Only textured patches: a blank one matches at any shift. */
   matches: number[];
   mismatches: number[];
+  /** Whether nothing mismatched, even before any allowance was made. */
+  isExact: boolean;
 }
 
+// Anti-aliasing can differ slightly between two renderings of one shape.
+const BASE_TOLERANCE = 8;
+// The strip's blur spreads a bar's edge.
+const BAR_MARGIN = 3;
 // Text has this contrast in a strip, and most wallpaper does not.
 const TEXT_CONTRAST = 48;
 // Below the median, since wallpaper and overlays add large errors.
 const NOISE_QUANTILE = 0.35;
 const MAX_NOISE = 0.1;
-const NOISE_MULTIPLIER = 5;
+const NOISE_MULTIPLIER = 3;
 // JPEG ringing from nearby text also reaches patches of low contrast.
 const RINGING_CONTRAST = 80;
 
-export function getTolerance(noise: number, contrast: number): number {
+/** The largest error of a matching patch that has `contrast`. */
+export function getTolerance(
+  { baseTolerance, noise }: Comparison,
+  contrast: number,
+): number {
   'worklet';
   const amplitude = contrast > RINGING_CONTRAST ? contrast : RINGING_CONTRAST;
-  return ROUNDING_TOLERANCE + NOISE_MULTIPLIER * noise * amplitude;
+  return baseTolerance + NOISE_MULTIPLIER * noise * amplitude;
 }
 
 /** The range of the upper shot's patches that both shots show at `shift`. */
@@ -37,12 +52,11 @@ export function getOverlapPatches(
   shift: number,
 ): { start: number; end: number } {
   'worklet';
-  const top = headerHeight + Math.max(shift, 0);
-  const bottom = Math.min(upperFooterTop, lowerFooterTop + shift);
-  // The bars are known to the nearest patch, so one row is left out at each end.
+  const top = headerHeight + Math.max(shift, 0) + BAR_MARGIN;
+  const bottom = Math.min(upperFooterTop, lowerFooterTop + shift) - BAR_MARGIN;
   return {
-    start: (Math.ceil(top / PATCH_HEIGHT) + 1) * upper.columnCount,
-    end: (Math.floor(bottom / PATCH_HEIGHT) - 1) * upper.columnCount,
+    start: Math.ceil(top / PATCH_HEIGHT) * upper.columnCount,
+    end: Math.floor(bottom / PATCH_HEIGHT) * upper.columnCount,
   };
 }
 
@@ -54,43 +68,55 @@ export function getPatchOffset({ upper }: ShotPair, shift: number): number {
 
 export function compareAtShift(pair: ShotPair, shift: number): Comparison {
   'worklet';
-  const { upper, lower, columns, changes } = pair;
-  const { columnCount, contrasts } = upper;
+  const { upper, lower, columns } = pair;
+  const { columnCount, contrasts, luma } = upper;
+  const { contrasts: lowerContrasts, luma: lowerLuma } = lower;
   const { start, end } = getOverlapPatches(pair, shift);
   const patchOffset = getPatchOffset(pair, shift);
+  const lumaOffset = shift * columnCount;
   const patches: number[] = [];
   const errors = new Uint16Array(contrasts.length);
   const errorRatios: number[] = [];
   for (let rowStart = start; rowStart < end; rowStart += columnCount) {
-    for (let index = 0; index < columns.length; index++) {
-      const patch = rowStart + columns[index];
+    const centerStart =
+      rowStart * PATCH_HEIGHT + (PATCH_HEIGHT / 2) * columnCount;
+    for (let position = 0; position < columns.length; position++) {
+      const patch = rowStart + columns[position];
       const contrast = contrasts[patch];
       if (
         contrast < MIN_CONTRAST &&
-        lower.contrasts[patch - patchOffset] < MIN_CONTRAST
+        lowerContrasts[patch - patchOffset] < MIN_CONTRAST
       ) {
-        continue;
+        const center = centerStart + columns[position];
+        const tint = luma[center] - lowerLuma[center - lumaOffset];
+        if (tint <= ROUNDING_TOLERANCE && tint >= -ROUNDING_TOLERANCE) continue;
+        errors[patch] = Math.abs(tint);
+      } else {
+        errors[patch] = measurePatchError(upper, lower, patch, shift);
       }
       patches.push(patch);
-      errors[patch] = measurePatchError(upper, lower, patch, shift);
-      if (contrast >= TEXT_CONTRAST && changes[patch]) {
-        errorRatios.push(errors[patch] / contrast);
-      }
+      if (contrast >= TEXT_CONTRAST) errorRatios.push(errors[patch] / contrast);
     }
   }
 
-  const quantileIndex = Math.floor(errorRatios.length * NOISE_QUANTILE);
-  const quantile = new Float32Array(errorRatios).sort()[quantileIndex] ?? 0;
-  // A larger error is different content, and earns no tolerance.
-  const noise = quantile <= MAX_NOISE ? quantile : 0;
-  const matches: number[] = [];
-  const mismatches: number[] = [];
+  const typicalRatio = getQuantile(errorRatios, NOISE_QUANTILE);
+  const comparison: Comparison = {
+    shift,
+    baseTolerance: BASE_TOLERANCE,
+    // A larger error is different content, and earns no tolerance.
+    noise: typicalRatio <= MAX_NOISE ? typicalRatio : 0,
+    errors,
+    matches: [],
+    mismatches: [],
+    isExact: true,
+  };
   for (const patch of patches) {
-    if (errors[patch] > getTolerance(noise, contrasts[patch])) {
-      mismatches.push(patch);
+    if (errors[patch] > getTolerance(comparison, contrasts[patch])) {
+      comparison.mismatches.push(patch);
+      comparison.isExact = false;
     } else if (contrasts[patch] >= MIN_CONTRAST) {
-      matches.push(patch);
+      comparison.matches.push(patch);
     }
   }
-  return { shift, noise, matches, mismatches };
+  return comparison;
 }

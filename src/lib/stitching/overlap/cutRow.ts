@@ -1,4 +1,4 @@
-import type { Alignment } from './alignment';
+import type { Alignment } from './certainty';
 import type { OverlapRows } from './overlapRows';
 import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
 import { SCROLLBAR_COLUMN_COUNT, type ShotPair } from './shotPair';

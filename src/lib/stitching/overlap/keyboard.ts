@@ -1,15 +1,25 @@
 import { ROUNDING_TOLERANCE } from './patches';
+import { getQuantile } from './quantile';
 import type { Strip } from './strip';
 
 // Ratios of the shot's height.
 const MIN_KEYBOARD_RATIO = 0.22;
 const MAX_KEYBOARD_RATIO = 0.55;
-const INPUT_BAR_RATIO = 0.09;
 
 export interface Keyboard {
   isInUpper: boolean;
-  /** Includes an allowance for the input bar that sits on the keyboard. */
-  height: number;
+  top: number;
+}
+
+function getMedianEdgeLuma(
+  { luma, columnCount }: Strip,
+  top: number,
+  bottom: number,
+): number {
+  'worklet';
+  const values: number[] = [];
+  for (let row = top; row < bottom; row++) values.push(luma[row * columnCount]);
+  return getQuantile(values, 0.5);
 }
 
 /**
@@ -35,17 +45,10 @@ export function findKeyboard(upper: Strip, lower: Strip): Keyboard | null {
   const ratio = panelHeight / rowCount;
   if (ratio < MIN_KEYBOARD_RATIO || ratio > MAX_KEYBOARD_RATIO) return null;
 
-  // The shot without the keyboard keeps the colour found above the panel.
-  const panelTop = rowCount - panelHeight;
-  const background = upper.luma[(panelTop - 1) * columnCount];
-  let upperExcess = 0;
-  for (let row = panelTop; row < rowCount; row++) {
-    upperExcess +=
-      Math.abs(upper.luma[row * columnCount] - background) -
-      Math.abs(lower.luma[row * columnCount] - background);
-  }
-  return {
-    isInUpper: upperExcess > 0,
-    height: panelHeight + Math.round(rowCount * INPUT_BAR_RATIO),
-  };
+  // The shot without the keyboard keeps the colour that prevails above it.
+  const top = rowCount - panelHeight;
+  const background = getMedianEdgeLuma(upper, 0, top);
+  const getDistance = (strip: Strip): number =>
+    Math.abs(getMedianEdgeLuma(strip, top, rowCount) - background);
+  return { isInUpper: getDistance(upper) > getDistance(lower), top };
 }

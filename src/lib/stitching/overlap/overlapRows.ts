@@ -1,4 +1,4 @@
-import type { Alignment } from './alignment';
+import type { Alignment } from './certainty';
 import { getTolerance } from './comparison';
 import { getPatchTop } from './patches';
 import type { ShotPair } from './shotPair';

@@ -1,5 +1,7 @@
-import { type Comparison, getPatchOffset } from './comparison';
-import { MIN_CONTRAST } from './patches';
+import { getCenter } from '@/lib/geometry/rect';
+import { type Cluster, findClusters } from './clusters';
+import { type Comparison, getPatchOffset, getTolerance } from './comparison';
+import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
 import type { ShotPair } from './shotPair';
 
 /** The mismatches of a comparison by cause, as patches of the upper shot. */
@@ -12,68 +14,121 @@ export interface MismatchCauses {
   conflicts: number[];
 }
 
-// Mismatches within these distances, in patches, form one cluster.
-const CLUSTER_COLUMN_GAP = 2;
-const CLUSTER_ROW_GAP = 3;
 // An overlay's rim blends with the content, so only a part of it is unchanged.
 const MIN_FIXED_SHARE = 0.15;
-const MIN_FIXED_COUNT = 4;
+const MIN_FIXED_COUNT = 6;
+const MAX_NEGLIGIBLE_COUNT = 8;
+// Ratios of the short side.
+const MAX_OVERLAY_HEIGHT = 0.4;
+const PILL = {
+  minHeight: 0.03,
+  maxHeight: 0.12,
+  maxWidth: 0.5,
+  maxOffCenter: 0.025,
+  maxDistance: 0.16,
+};
+const BUTTON = {
+  minWidth: 0.07,
+  maxSide: 0.24,
+  maxDistance: 0.42,
+  minCenterShare: 0.8,
+};
 
-function findClusters({ upper }: ShotPair, patches: number[]): number[][] {
+/** A date pill is centred just under the lower shot's header. */
+function isDatePill(
+  { upper, columns, headerHeight }: ShotPair,
+  { bounds }: Cluster,
+  shift: number,
+): boolean {
   'worklet';
-  const neighborOffsets: number[] = [];
-  for (let dy = -CLUSTER_ROW_GAP; dy <= CLUSTER_ROW_GAP; dy++) {
-    for (let dx = -CLUSTER_COLUMN_GAP; dx <= CLUSTER_COLUMN_GAP; dx++) {
-      neighborOffsets.push(dy * upper.columnCount + dx);
-    }
-  }
-  const unvisited = new Uint8Array(upper.contrasts.length);
-  for (const patch of patches) unvisited[patch] = 1;
-  const clusters: number[][] = [];
-  for (const seed of patches) {
-    if (!unvisited[seed]) continue;
-    unvisited[seed] = 0;
-    const cluster = [seed];
-    for (let index = 0; index < cluster.length; index++) {
-      for (const offset of neighborOffsets) {
-        const neighbor = cluster[index] + offset;
-        if (!unvisited[neighbor]) continue;
-        unvisited[neighbor] = 0;
-        cluster.push(neighbor);
-      }
-    }
-    clusters.push(cluster);
-  }
-  return clusters;
+  const { shortSide, width } = upper;
+  const sidebarWidth =
+    width > shortSide ? (columns[0] * width) / upper.columnCount : 0;
+  return (
+    bounds.h >= PILL.minHeight * shortSide &&
+    bounds.h <= PILL.maxHeight * shortSide &&
+    bounds.w >= 1.5 * bounds.h &&
+    bounds.w <= PILL.maxWidth * shortSide &&
+    Math.abs(getCenter(bounds).x - (sidebarWidth + width) / 2) <=
+      PILL.maxOffCenter * shortSide &&
+    bounds.y - shift - headerHeight <= PILL.maxDistance * shortSide
+  );
 }
 
-/** An overlay is a cluster of mismatches that both shots show at one position. */
-export function explainMismatches(
-  pair: ShotPair,
-  { shift, mismatches }: Comparison,
-): MismatchCauses {
+/** A floating button is at the right, just above the upper shot's footer. */
+function isButton(
+  { upper, headerHeight, upperFooterTop }: ShotPair,
+  { bounds }: Cluster,
+  shift: number,
+): boolean {
   'worklet';
-  const { upper, changes } = pair;
-  const countFixed = (cluster: number[], offset: number): number =>
-    cluster.filter(
+  const isClipped = bounds.y - shift - headerHeight <= 2 * PATCH_HEIGHT;
+  const { shortSide, width } = upper;
+  return (
+    bounds.w >= BUTTON.minWidth * shortSide &&
+    (isClipped || bounds.h >= BUTTON.minWidth * shortSide) &&
+    Math.max(bounds.w, bounds.h) <= BUTTON.maxSide * shortSide &&
+    getCenter(bounds).x >= BUTTON.minCenterShare * width &&
+    upperFooterTop - bounds.y <= BUTTON.maxDistance * shortSide
+  );
+}
+
+function findCause(
+  pair: ShotPair,
+  cluster: Cluster,
+  shift: number,
+): keyof MismatchCauses {
+  'worklet';
+  const { upper, fixedMask } = pair;
+  const { patches, bounds } = cluster;
+  if (isDatePill(pair, cluster, shift)) return 'lowerOverlay';
+  if (isButton(pair, cluster, shift)) return 'upperOverlay';
+  if (bounds.h > MAX_OVERLAY_HEIGHT * upper.shortSide) return 'conflicts';
+  // Any other overlay must show in both shots at the same position.
+  const countFixed = (offset: number): number =>
+    patches.filter(
       (patch) =>
-        !changes[patch - offset] &&
+        fixedMask[patch - offset] &&
         upper.contrasts[patch - offset] >= MIN_CONTRAST,
     ).length;
+  const minCount = Math.max(MIN_FIXED_COUNT, patches.length * MIN_FIXED_SHARE);
+  if (countFixed(0) >= minCount) return 'upperOverlay';
+  if (countFixed(getPatchOffset(pair, shift)) >= minCount)
+    return 'lowerOverlay';
+  return 'conflicts';
+}
+
+/** A few faint mismatches outside text: a shadow's fringe or an outlier of noise. */
+function isNegligible(
+  { upper }: ShotPair,
+  { patches }: Cluster,
+  comparison: Comparison,
+): boolean {
+  'worklet';
+  return (
+    patches.length <= MAX_NEGLIGIBLE_COUNT &&
+    patches.every(
+      (patch) =>
+        comparison.errors[patch] <= 1.5 * getTolerance(comparison, 0) &&
+        upper.contrasts[patch] <= 1.5 * getTolerance(comparison, 0),
+    )
+  );
+}
+
+export function explainMismatches(
+  pair: ShotPair,
+  comparison: Comparison,
+): MismatchCauses {
+  'worklet';
   const causes: MismatchCauses = {
     upperOverlay: [],
     lowerOverlay: [],
     conflicts: [],
   };
-  for (const cluster of findClusters(pair, mismatches)) {
-    const upperCount = countFixed(cluster, 0);
-    const lowerCount = countFixed(cluster, getPatchOffset(pair, shift));
-    const isOverlay =
-      Math.max(upperCount, lowerCount) >=
-      Math.max(MIN_FIXED_COUNT, cluster.length * MIN_FIXED_SHARE);
-    const overlay = upperCount > lowerCount ? 'upperOverlay' : 'lowerOverlay';
-    const cause = isOverlay ? overlay : 'conflicts';
-    for (const patch of cluster) causes[cause].push(patch);
+  for (const cluster of findClusters(pair.upper, comparison.mismatches)) {
+    if (isNegligible(pair, cluster, comparison)) continue;
+    const cause = findCause(pair, cluster, comparison.shift);
+    causes[cause] = causes[cause].concat(cluster.patches);
   }
   return causes;
 }

@@ -1,16 +1,10 @@
-import type { Strip } from './strip';
+import { PATCH_HEIGHT, type Strip } from './strip';
 
-/**
- * A patch is one column of a strip, `PATCH_HEIGHT` rows tall. It also reads the
- * first row of the next patch, so that no edge falls between two patches.
- */
-export const PATCH_HEIGHT = 8;
+export { PATCH_HEIGHT };
 /** The luma range from which a patch counts as textured. */
 export const MIN_CONTRAST = 12;
 /** The luma range, or patch error, that rounding alone can cause. */
 export const ROUNDING_TOLERANCE = 4;
-// Some chats tint a bubble by its position on the screen.
-const MAX_TINT = 48;
 
 /** A strip with the luma range of each patch, in row-major order. */
 export interface PatchGrid extends Strip {
@@ -50,6 +44,21 @@ export function getPatchTop(grid: PatchGrid, patch: number): number {
   return Math.floor(patch / grid.columnCount) * PATCH_HEIGHT;
 }
 
+/** Whether `patch` is in a run of three textured patches. An edge fills two. */
+export function isTextLike(
+  { contrasts, columnCount }: PatchGrid,
+  patch: number,
+): boolean {
+  'worklet';
+  const hasAbove = contrasts[patch - columnCount] >= MIN_CONTRAST;
+  const hasBelow = contrasts[patch + columnCount] >= MIN_CONTRAST;
+  return (
+    (hasAbove && hasBelow) ||
+    (hasAbove && contrasts[patch - 2 * columnCount] >= MIN_CONTRAST) ||
+    (hasBelow && contrasts[patch + 2 * columnCount] >= MIN_CONTRAST)
+  );
+}
+
 /**
  * How much `patch` of `upper` differs from the pixels `shift` rows higher in
  * `lower`, in luma levels. A uniform tint does not count.
@@ -75,6 +84,5 @@ export function measurePatchError(
     if (difference < min) min = difference;
     else if (difference > max) max = difference;
   }
-  if (min > MAX_TINT) return max;
-  return max < -MAX_TINT ? -min : max - min;
+  return max - min;
 }

@@ -15,10 +15,20 @@ import {
 export interface Strip {
   columnCount: number;
   rowCount: number;
+  /** The shot's width in pixels. */
+  width: number;
   /** The shot's shorter side in pixels. Lengths on screen are ratios of it. */
   shortSide: number;
   luma: Uint8Array;
+  /** The RGBA bytes of the first row of each patch. */
+  colors: Uint8Array;
 }
+
+/**
+ * A patch is one column of a strip, `PATCH_HEIGHT` rows tall. It also reads the
+ * first row of the next patch, so that no edge falls between two patches.
+ */
+export const PATCH_HEIGHT = 8;
 
 // About one character, so that a single different digit still shows.
 const COLUMN_WIDTH = 16;
@@ -61,10 +71,18 @@ export function decodeStrip(bytes: Uint8Array): Strip {
     luma[index] =
       (rgba[offset] * 2 + rgba[offset + 1] * 5 + rgba[offset + 2]) >> 3;
   }
+  const rowLength = 4 * columnCount;
+  const colors = new Uint8Array(Math.ceil(height / PATCH_HEIGHT) * rowLength);
+  for (let offset = 0; offset < colors.length; offset += rowLength) {
+    const start = offset * PATCH_HEIGHT;
+    colors.set(rgba.subarray(start, start + rowLength), offset);
+  }
   return {
     columnCount,
     rowCount: height,
+    width,
     shortSide: Math.min(width, height),
     luma,
+    colors,
   };
 }

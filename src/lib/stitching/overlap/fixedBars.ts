@@ -1,0 +1,59 @@
+import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
+import type { Strip } from './strip';
+
+// Ratios of the short side.
+const STATUS_BAR_RATIO = 0.12;
+const BAR_PADDING_RATIO = 0.07;
+// The backdrop of a translucent bar alters the contrast of its labels.
+const CONTRAST_TOLERANCE = 0.3;
+// Slopes over this many rows are compared, since a backdrop tints the luma.
+const SLOPE_SPAN = 3;
+
+/** The patch rows in which the clock and the status icons may change. */
+export function countStatusBarRows({ shortSide, rowCount }: Strip): number {
+  'worklet';
+  const height = STATUS_BAR_RATIO * Math.min(shortSide, rowCount / 2);
+  return Math.floor(height / PATCH_HEIGHT);
+}
+
+/**
+ * The height of the bar that both shots show. Blank rows may as well be content,
+ * so only some padding counts after the bar's labels.
+ */
+export function measureFixedBar(
+  upper: Strip,
+  lower: Strip,
+  columns: number[],
+  bar: 'header' | 'footer',
+): number {
+  'worklet';
+  const { rowCount, columnCount, luma } = upper;
+  const lowerLuma = lower.luma;
+  const isHeader = bar === 'header';
+  const offset = isHeader ? 0 : (rowCount - lower.rowCount) * columnCount;
+  const slopeOffset = (isHeader ? -SLOPE_SPAN : SLOPE_SPAN) * columnCount;
+  const maxHeight = Math.min(rowCount, lower.rowCount);
+  const statusBarHeight = isHeader
+    ? countStatusBarRows(upper) * PATCH_HEIGHT
+    : 0;
+  let height = Math.max(statusBarHeight, SLOPE_SPAN);
+  let texturedHeight = statusBarHeight;
+  for (let isFixed = true; isFixed && height < maxHeight;) {
+    const rowStart = (isHeader ? height : rowCount - 1 - height) * columnCount;
+    for (let position = 0; isFixed && position < columns.length; position++) {
+      const index = rowStart + columns[position];
+      const slope = luma[index] - luma[index + slopeOffset];
+      const lowerSlope =
+        lowerLuma[index - offset] - lowerLuma[index - offset + slopeOffset];
+      if (slope === 0 && lowerSlope === 0) continue;
+      const contrast = Math.abs(slope);
+      isFixed =
+        Math.abs(slope - lowerSlope) <=
+        MIN_CONTRAST + contrast * CONTRAST_TOLERANCE;
+      if (isFixed && contrast >= 2 * MIN_CONTRAST) texturedHeight = height;
+    }
+    if (isFixed) height++;
+  }
+  const padding = Math.round(upper.shortSide * BAR_PADDING_RATIO);
+  return height <= SLOPE_SPAN ? 0 : Math.min(height, texturedHeight + padding);
+}

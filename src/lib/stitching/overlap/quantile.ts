@@ -1,0 +1,7 @@
+/** The value that `share` of `values` lie below; 0 for an empty list. */
+export function getQuantile(values: number[], share: number): number {
+  'worklet';
+  return (
+    new Float32Array(values).sort()[Math.floor(values.length * share)] ?? 0
+  );
+}
