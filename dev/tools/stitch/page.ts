@@ -1,6 +1,7 @@
 import { importSource } from '@/lib/drafts/importSource';
 import type { SourceImage } from '@/lib/schemas/draft';
 import { createOverlapFinder } from '@/lib/stitching/overlap/finder';
+import { getShift } from '@/lib/stitching/overlap/matchShots';
 import { createBlobFileStore } from '../../browser/blobFileStore';
 import { createBrowserImageDecoder } from '../../browser/imageDecoder';
 import { inlineRunner } from '../../stand-ins/inlineRunner';
@@ -16,8 +17,5 @@ export async function findShifts(urls: string[]): Promise<(number | null)[]> {
     draftFiles,
     backgroundRunner: inlineRunner,
   });
-  const matches = await finder.matchSeams(sources);
-  return matches.map((match) =>
-    match.kind === 'unsure' ? null : match.seam.shift,
-  );
+  return (await finder.matchSeams(sources)).map(getShift);
 }

@@ -8,7 +8,7 @@ import { voteForShifts } from './voting';
 import { excludeWallpaper } from './wallpaper';
 
 const MAX_CANDIDATE_COUNT = 64;
-const MAX_COMPARISON_COUNT = 3;
+const MAX_COMPARISON_COUNT = 4;
 
 export function alignAtShift(pair: ShotPair, shift: number): Alignment {
   'worklet';
@@ -28,8 +28,7 @@ export function alignAtShift(pair: ShotPair, shift: number): Alignment {
 export function findAlignment(pair: ShotPair): Alignment | null {
   'worklet';
   const { upper, lower } = pair;
-  const maxShift = Math.max(upper.rowCount, lower.rowCount);
-  const shifts = voteForShifts(upper.features, lower.features, maxShift)
+  const shifts = voteForShifts(upper.features, lower.features)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((candidate) => candidate.shift);
   let untriedShifts = keepPlausibleShifts(pair, shifts);
@@ -37,7 +36,8 @@ export function findAlignment(pair: ShotPair): Alignment | null {
   for (let count = 0; count < MAX_COMPARISON_COUNT; count++) {
     if (nextShift === undefined) break;
     const alignment = alignAtShift(pair, nextShift);
-    const isOther = (shift: number): boolean => shift !== alignment.shift;
+    const isOther = (shift: number): boolean =>
+      Math.abs(shift - alignment.shift) > 1;
     if (isCertain(pair, alignment, shifts.filter(isOther))) return alignment;
     untriedShifts = untriedShifts.filter(isOther);
     nextShift = findNextShift(pair, alignment, untriedShifts);

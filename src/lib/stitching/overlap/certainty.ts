@@ -6,6 +6,7 @@ import {
 } from './comparison';
 import type { MismatchCauses } from './overlays';
 import {
+  findLowerBound,
   getPatchTop,
   isTextLike,
   measurePatchError,
@@ -20,11 +21,15 @@ export type Alignment = Comparison & MismatchCauses;
 // About one word.
 const MIN_SUPPORT_COUNT = 24;
 // About one digit.
-const MIN_DISTINCT_COUNT = 3;
+const MIN_DISTINCT_COUNT = 2;
 const DISTINCT_COUNT_PER_CONFLICT = 4;
 // Noise that barely passes the tolerance must not count as distinct content.
 const DISTINCT_ERROR_FACTOR = 1.3;
-// About six lines of text, as a ratio of the short side.
+// Rows of a fractional height repeat only to within one pixel.
+const RIVAL_OFFSETS = [0, -1, 1, -0.5, 0.5];
+// Ratios of the short side. The letters of one line are about 0.04 tall.
+const MIN_OVERLAP_HEIGHT = 0.055;
+const MIN_OVERLAP_HEIGHT_WITHOUT_TEXT = 0.14;
 const MIN_SUPPORT_HEIGHT_WITH_CONFLICTS = 0.15;
 const OVERLAY_MARGIN_COLUMN_COUNT = 3;
 const COLOR_TOLERANCE = 12;
@@ -39,8 +44,10 @@ function isRecolored(pair: ShotPair, shift: number): boolean {
   const step = 5;
   let recoloredCount = 0;
   for (let patch = start; patch < end; patch += step) {
-    if (upper.contrasts[patch] >= MIN_CONTRAST || pair.fixedMask[patch])
-      continue;
+    // The colours are sampled up to half a patch apart.
+    const contrast =
+      upper.contrasts[patch] + upper.contrasts[patch - upper.columnCount];
+    if (contrast >= MIN_CONTRAST || pair.fixedMask[patch]) continue;
     const red = 4 * patch;
     const blue = red + 2;
     if (
@@ -62,8 +69,11 @@ function isRecolored(pair: ShotPair, shift: number): boolean {
 function findSupport(pair: ShotPair, alignment: Alignment): number[] {
   'worklet';
   const { upper } = pair;
-  const { isExact, matches, shift, upperOverlay, lowerOverlay } = alignment;
-  if (isExact && !isRecolored(pair, shift)) return matches;
+  const { isExact, matches, rows, shift, upperOverlay, lowerOverlay } =
+    alignment;
+  const isTall =
+    rows.bottom - rows.top >= upper.shortSide * MIN_OVERLAP_HEIGHT_WITHOUT_TEXT;
+  if (isExact && isTall && !isRecolored(pair, shift)) return matches;
   const overlayMask = new Uint8Array(upper.contrasts.length);
   for (const patch of upperOverlay.concat(lowerOverlay)) {
     overlayMask.fill(
@@ -100,18 +110,35 @@ function refutesShift(
   'worklet';
   const { upper, lower } = pair;
   const { start, end } = getOverlapPatches(pair, rivalShift);
-  const middlePatch = support[Math.floor(support.length / 2)];
+  const first = findLowerBound(support, start);
+  const limit = findLowerBound(support, end);
+  const visibleCount = limit - first;
   // A shift that leaves most of the support out of view is no rival.
-  if (middlePatch < start || middlePatch >= end) return true;
-  let distinctCount = 0;
-  for (const patch of support) {
-    if (patch < start || patch >= end) continue;
-    const minError = getDistinctError(pair, alignment, patch);
-    if (measurePatchError(upper, lower, patch, rivalShift) > minError)
-      distinctCount++;
-    if (distinctCount >= requiredCount) return true;
+  if (visibleCount < support.length / 2) return true;
+  // Nor is one that leaves out a word, unless it sees a whole repeating row.
+  const visibleHeight =
+    getPatchTop(upper, support[limit - 1]) - getPatchTop(upper, support[first]);
+  if (
+    support.length - visibleCount >= MIN_SUPPORT_COUNT &&
+    visibleHeight < Math.abs(rivalShift - alignment.shift)
+  ) {
+    return true;
   }
-  return false;
+  let distinctCount = 0;
+  for (
+    let index = first;
+    index < limit && distinctCount < requiredCount;
+    index++
+  ) {
+    const patch = support[index];
+    const minError = getDistinctError(pair, alignment, patch);
+    const isDistinct = RIVAL_OFFSETS.every(
+      (offset) =>
+        measurePatchError(upper, lower, patch, rivalShift + offset) > minError,
+    );
+    if (isDistinct) distinctCount++;
+  }
+  return distinctCount >= requiredCount;
 }
 
 /**
@@ -125,26 +152,31 @@ export function isCertain(
 ): boolean {
   'worklet';
   const { upper } = pair;
-  const conflictCount = alignment.conflicts.length;
+  const { rows, conflicts, errors, noise, baseTolerance } = alignment;
+  if (rows.bottom - rows.top < upper.shortSide * MIN_OVERLAP_HEIGHT) {
+    return false;
+  }
   const support = findSupport(pair, alignment);
-  const requiredCount =
-    conflictCount === 0
-      ? MIN_DISTINCT_COUNT
-      : MIN_SUPPORT_COUNT + conflictCount * DISTINCT_COUNT_PER_CONFLICT;
+  let requiredCount =
+    MIN_DISTINCT_COUNT +
+    (noise > 0 ? 1 : 0) +
+    conflicts.length * DISTINCT_COUNT_PER_CONFLICT;
+  const hasClearConflict = conflicts.some(
+    (patch) => errors[patch] > getDistinctError(pair, alignment, patch),
+  );
+  if (hasClearConflict) {
+    const tops = new Set(support.map((patch) => getPatchTop(upper, patch)));
+    const minHeight = upper.shortSide * MIN_SUPPORT_HEIGHT_WITH_CONFLICTS;
+    if (tops.size * PATCH_HEIGHT < minHeight) return false;
+    requiredCount += MIN_SUPPORT_COUNT;
+  }
   // A raised tolerance can hide a changed digit, so one line is then too little.
-  const minSupportCount = Math.max(
+  const minCount = Math.max(
     MIN_SUPPORT_COUNT,
     requiredCount,
-    2 * alignment.baseTolerance,
+    2 * baseTolerance,
   );
-  if (support.length < minSupportCount) return false;
-  const isStrongConflict = (patch: number): boolean =>
-    alignment.errors[patch] > getDistinctError(pair, alignment, patch);
-  if (alignment.conflicts.some(isStrongConflict)) {
-    const rows = new Set(support.map((patch) => getPatchTop(upper, patch)));
-    const minHeight = upper.shortSide * MIN_SUPPORT_HEIGHT_WITH_CONFLICTS;
-    if (rows.size * PATCH_HEIGHT < minHeight) return false;
-  }
+  if (support.length < minCount) return false;
   return rivalShifts.every((rivalShift) =>
     refutesShift(pair, alignment, support, rivalShift, requiredCount),
   );

@@ -1,11 +1,12 @@
-import { type Comparison, getOverlapPatches } from './comparison';
+import type { Comparison, RowRange } from './comparison';
 import { hasDivider } from './dividers';
 import { getPatchTop, PATCH_HEIGHT } from './patches';
 import type { ShotPair } from './shotPair';
 
-// Ratios of the shot's height.
+// A taller shot is a scrolling capture, whose bars are no taller for it.
+const MAX_SCREEN_ASPECT_RATIO = 2.3;
+// Ratios of the screen's height.
 const MAX_BAR_RATIO = 0.2;
-const INPUT_BAR_RATIO = 0.12;
 const SHADOW_RATIO = 0.012;
 // A bar spans the screen, whereas a changed number does not.
 const MIN_BAR_WIDTH_SHARE = 0.5;
@@ -16,7 +17,7 @@ function findWideMismatchRows(
   mismatches: number[],
   top: number,
   bottom: number,
-): { top: number; bottom: number } | null {
+): RowRange | null {
   'worklet';
   const { columnCount } = upper;
   const start = Math.ceil(top / PATCH_HEIGHT) * columnCount;
@@ -55,11 +56,12 @@ export function excludeChangedBars(
   const { upper, lower, columns } = pair;
   const { shift, matches, mismatches } = comparison;
   if (mismatches.length === 0) return comparison;
-  const screenHeight = Math.min(upper.rowCount, 2.3 * upper.shortSide);
+  const screenHeight = Math.min(
+    upper.rowCount,
+    MAX_SCREEN_ASPECT_RATIO * upper.shortSide,
+  );
   const maxBarHeight = screenHeight * MAX_BAR_RATIO;
-  const { start, end } = getOverlapPatches(pair, shift);
-  let top = getPatchTop(upper, start);
-  let bottom = getPatchTop(upper, end);
+  let { top, bottom } = comparison.rows;
 
   const headerLimit = hasSharedRim(pair, pair.headerHeight)
     ? top
@@ -72,9 +74,13 @@ export function excludeChangedBars(
       top = row + PATCH_HEIGHT / 2;
     }
   }
+  const minFooterTop = Math.min(
+    upper.rowCount - maxBarHeight,
+    pair.upperFooterTop - pair.maxInputBarHeight,
+  );
   const footerLimit = hasSharedRim(pair, pair.upperFooterTop)
     ? bottom
-    : Math.max(top, upper.rowCount - maxBarHeight);
+    : Math.max(top, minFooterTop);
   for (let row = bottom; row > footerLimit; row--) {
     if (
       hasDivider(upper, columns, row) &&
@@ -85,9 +91,10 @@ export function excludeChangedBars(
   }
 
   const shadowHeight = screenHeight * SHADOW_RATIO;
-  const footerReach = pair.hasKeyboardChange
-    ? screenHeight * INPUT_BAR_RATIO
-    : shadowHeight;
+  const footerReach =
+    bottom < comparison.rows.bottom
+      ? shadowHeight
+      : Math.max(pair.maxInputBarHeight, shadowHeight);
   top =
     findWideMismatchRows(pair, mismatches, top, top + shadowHeight)?.bottom ??
     top;
@@ -100,6 +107,7 @@ export function excludeChangedBars(
   const isInside = (patch: number): boolean => patch >= first && patch < limit;
   return {
     ...comparison,
+    rows: { top, bottom },
     matches: matches.filter(isInside),
     mismatches: mismatches.filter(isInside),
   };

@@ -1,4 +1,5 @@
 import {
+  getPatchTop,
   measurePatchError,
   MIN_CONTRAST,
   PATCH_HEIGHT,
@@ -7,9 +8,17 @@ import {
 import { getQuantile } from './quantile';
 import type { ShotPair } from './shotPair';
 
+export interface RowRange {
+  top: number;
+  /** Exclusive. */
+  bottom: number;
+}
+
 /** The overlap at one shift. Patches are the upper shot's, in ascending order. */
 export interface Comparison {
   shift: number;
+  /** The compared rows of the upper shot. */
+  rows: RowRange;
   /** The error that any patch may have, in luma levels. */
   baseTolerance: number;
   /** The typical error of a matching patch, as a ratio of its contrast. */
@@ -31,7 +40,7 @@ const BAR_MARGIN = 3;
 const TEXT_CONTRAST = 48;
 // Below the median, since wallpaper and overlays add large errors.
 const NOISE_QUANTILE = 0.35;
-const MAX_NOISE = 0.1;
+const MAX_NOISE = 0.12;
 const NOISE_MULTIPLIER = 3;
 // JPEG ringing from nearby text also reaches patches of low contrast.
 const RINGING_CONTRAST = 80;
@@ -66,8 +75,12 @@ export function getPatchOffset({ upper }: ShotPair, shift: number): number {
   return Math.round(shift / PATCH_HEIGHT) * upper.columnCount;
 }
 
-export function compareAtShift(pair: ShotPair, shift: number): Comparison {
+export function compareAtShift(
+  pair: ShotPair,
+  fractionalShift: number,
+): Comparison {
   'worklet';
+  const shift = Math.round(fractionalShift);
   const { upper, lower, columns } = pair;
   const { columnCount, contrasts, luma } = upper;
   const { contrasts: lowerContrasts, luma: lowerLuma } = lower;
@@ -92,7 +105,7 @@ export function compareAtShift(pair: ShotPair, shift: number): Comparison {
         if (tint <= ROUNDING_TOLERANCE && tint >= -ROUNDING_TOLERANCE) continue;
         errors[patch] = Math.abs(tint);
       } else {
-        errors[patch] = measurePatchError(upper, lower, patch, shift);
+        errors[patch] = measurePatchError(upper, lower, patch, fractionalShift);
       }
       patches.push(patch);
       if (contrast >= TEXT_CONTRAST) errorRatios.push(errors[patch] / contrast);
@@ -102,6 +115,7 @@ export function compareAtShift(pair: ShotPair, shift: number): Comparison {
   const typicalRatio = getQuantile(errorRatios, NOISE_QUANTILE);
   const comparison: Comparison = {
     shift,
+    rows: { top: getPatchTop(upper, start), bottom: getPatchTop(upper, end) },
     baseTolerance: BASE_TOLERANCE,
     // A larger error is different content, and earns no tolerance.
     noise: typicalRatio <= MAX_NOISE ? typicalRatio : 0,

@@ -1,40 +1,41 @@
 import type { Alignment } from './certainty';
-import type { OverlapRows } from './overlapRows';
+import type { RowRange } from './comparison';
 import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
-import { SCROLLBAR_COLUMN_COUNT, type ShotPair } from './shotPair';
+import { getMedianLuma } from './quantile';
+import type { ShotPair } from './shotPair';
 
 // Costs, relative to one patch of an overlay that stays in the result.
 const SPLIT_MISMATCH_COST = 1000;
 const SPLIT_TEXTURE_COST = 0.2;
 const OFF_CENTER_COST = 0.5;
 
-/** The patches of the scrollbar's track at which each shot shows its thumb. */
-function findScrollbars(
-  { upper, lower }: ShotPair,
+/**
+ * Finds a scrollbar or a button in the right margin, which is not compared. It
+ * belongs to the shot that differs more from the column's usual luma.
+ */
+function findMarginOverlays(
+  { upper, lower, columns }: ShotPair,
   shift: number,
   startRow: number,
   endRow: number,
-): { upperThumb: number[]; lowerThumb: number[] } {
+): Pick<Alignment, 'upperOverlay' | 'lowerOverlay'> {
   'worklet';
   const { columnCount } = upper;
-  const trackColumn = columnCount - SCROLLBAR_COLUMN_COUNT;
-  const upperThumb: number[] = [];
-  const lowerThumb: number[] = [];
-  for (let patchRow = startRow; patchRow < endRow; patchRow++) {
-    const rowStart = patchRow * PATCH_HEIGHT * columnCount;
-    const background = upper.luma[rowStart + trackColumn - 1];
-    for (let column = trackColumn; column < columnCount; column++) {
-      const upperValue = upper.luma[rowStart + column];
-      const lowerValue = lower.luma[rowStart + column - shift * columnCount];
-      if (Math.abs(upperValue - lowerValue) < MIN_CONTRAST) continue;
-      const isInUpper =
-        Math.abs(upperValue - background) > Math.abs(lowerValue - background);
-      (isInUpper ? upperThumb : lowerThumb).push(
-        patchRow * columnCount + column,
-      );
+  const upperOverlay: number[] = [];
+  const lowerOverlay: number[] = [];
+  for (let column = Math.max(...columns) + 1; column < columnCount; column++) {
+    const background = getMedianLuma(upper, column, 0, upper.rowCount);
+    for (let patchRow = startRow; patchRow < endRow; patchRow++) {
+      const index = patchRow * PATCH_HEIGHT * columnCount + column;
+      const upperExcess =
+        Math.abs(upper.luma[index] - background) -
+        Math.abs(lower.luma[index - shift * columnCount] - background);
+      const patch = patchRow * columnCount + column;
+      if (upperExcess >= MIN_CONTRAST) upperOverlay.push(patch);
+      if (upperExcess <= -MIN_CONTRAST) lowerOverlay.push(patch);
     }
   }
-  return { upperThumb, lowerThumb };
+  return { upperOverlay, lowerOverlay };
 }
 
 /**
@@ -45,7 +46,7 @@ function findScrollbars(
 export function chooseCutRow(
   pair: ShotPair,
   alignment: Alignment,
-  { top, bottom }: OverlapRows,
+  { top, bottom }: RowRange,
 ): number {
   'worklet';
   const { columnCount, patchRowCount } = pair.upper;
@@ -56,14 +57,15 @@ export function chooseCutRow(
   };
   const startRow = Math.ceil(top / PATCH_HEIGHT);
   const endRow = Math.floor(bottom / PATCH_HEIGHT);
-  const { upperThumb, lowerThumb } = findScrollbars(
-    pair,
-    alignment.shift,
-    startRow,
-    endRow,
-  );
-  const upperCounts = countByRow([...alignment.upperOverlay, ...upperThumb]);
-  const lowerCounts = countByRow([...alignment.lowerOverlay, ...lowerThumb]);
+  const margin = findMarginOverlays(pair, alignment.shift, startRow, endRow);
+  const upperCounts = countByRow([
+    ...alignment.upperOverlay,
+    ...margin.upperOverlay,
+  ]);
+  const lowerCounts = countByRow([
+    ...alignment.lowerOverlay,
+    ...margin.lowerOverlay,
+  ]);
   const mismatchCounts = countByRow(alignment.mismatches);
   const textureCounts = countByRow(alignment.matches);
 

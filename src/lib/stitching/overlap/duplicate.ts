@@ -9,15 +9,12 @@ const NOISE_TOLERANCE = 14;
 export function isDuplicate({ upper, lower }: ShotPair): boolean {
   'worklet';
   if (upper.rowCount !== lower.rowCount) return false;
-  const { columnCount, contrasts, minima } = upper;
+  const { columnCount, contrasts } = upper;
   const start = countStatusBarRows(upper) * columnCount;
   let hasTexture = false;
   for (let patch = start; patch < contrasts.length; patch++) {
     if (patch % columnCount >= columnCount - SCROLLBAR_COLUMN_COUNT) continue;
-    if (
-      Math.abs(minima[patch] - lower.minima[patch]) > NOISE_TOLERANCE ||
-      measurePatchError(upper, lower, patch, 0) > NOISE_TOLERANCE
-    ) {
+    if (measurePatchError(upper, lower, patch, 0) > NOISE_TOLERANCE) {
       return false;
     }
     if (contrasts[patch] >= MIN_CONTRAST) hasTexture = true;

@@ -6,10 +6,11 @@ import {
 } from '@/lib/async/task';
 import type { SourceImage } from '@/lib/schemas/draft';
 import type { Services } from '@/lib/services';
-import { matchShots, type SeamMatch } from './matchShots';
+import { decodeShot } from './decoding';
+import { getShift, matchShots, type SeamMatch } from './matchShots';
+import { orderShots } from './ordering';
 import { rankPairs } from './pairRanking';
-import { createScrollGroups } from './scrollGroups';
-import { decodeShot, type Shot } from './shot';
+import type { Shot } from './shot';
 
 export type { SeamMatch };
 
@@ -23,8 +24,6 @@ export interface OverlapFinder {
   findOrder(sources: SourceImage[], task?: TaskOptions): Promise<string[]>;
 }
 
-// Keeps the cost of findOrder linear in the number of shots.
-const MAX_FAILED_MATCHES_PER_SHOT = 2;
 const DECODING_PROGRESS_SHARE = 0.6;
 
 async function startStep(task: TaskOptions, progress: number): Promise<void> {
@@ -103,32 +102,22 @@ export function createOverlapFinder({
           canOverlap ? (await loadShot(source)).features : new Float64Array(),
         );
       }
-      const maxShift = Math.max(0, ...sources.map(({ height }) => height));
-      const pairs = await backgroundRunner.runWorklet(
-        rankPairs,
-        featureLists,
-        maxShift,
+      const pairs = await backgroundRunner.runWorklet(rankPairs, featureLists);
+      const order = await orderShots(
+        sources.length,
+        pairs,
+        async ({ upperIndex, lowerIndex }, progress) => {
+          await startStep(
+            task,
+            DECODING_PROGRESS_SHARE + (1 - DECODING_PROGRESS_SHARE) * progress,
+          );
+          return getShift(
+            await matchPair(sources[upperIndex], sources[lowerIndex]),
+          );
+        },
       );
-      const groups = createScrollGroups(sources.length);
-      const maxAttemptCount =
-        sources.length * (1 + MAX_FAILED_MATCHES_PER_SHOT);
-      let attemptCount = 0;
-      for (const pair of pairs) {
-        if (groups.areConnected(pair)) continue;
-        if (attemptCount === maxAttemptCount) break;
-        await startStep(
-          task,
-          DECODING_PROGRESS_SHARE +
-            ((1 - DECODING_PROGRESS_SHARE) * attemptCount++) / maxAttemptCount,
-        );
-        const match = await matchPair(
-          sources[pair.upperIndex],
-          sources[pair.lowerIndex],
-        );
-        if (match.kind !== 'unsure') groups.connectPair(pair, match.seam.shift);
-      }
       await startStep(task, 1);
-      return groups.getOrder().map((index) => sources[index].assetId);
+      return order.map((index) => sources[index].assetId);
     },
   };
 }

@@ -1,5 +1,4 @@
-import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
-import type { Strip } from './strip';
+import { MIN_CONTRAST, PATCH_HEIGHT, type Strip } from './patches';
 
 // Ratios of the short side.
 const STATUS_BAR_RATIO = 0.12;

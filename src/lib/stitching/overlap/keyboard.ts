@@ -1,6 +1,5 @@
-import { ROUNDING_TOLERANCE } from './patches';
-import { getQuantile } from './quantile';
-import type { Strip } from './strip';
+import { ROUNDING_TOLERANCE, type Strip } from './patches';
+import { getMedianLuma } from './quantile';
 
 // Ratios of the shot's height.
 const MIN_KEYBOARD_RATIO = 0.22;
@@ -9,17 +8,6 @@ const MAX_KEYBOARD_RATIO = 0.55;
 export interface Keyboard {
   isInUpper: boolean;
   top: number;
-}
-
-function getMedianEdgeLuma(
-  { luma, columnCount }: Strip,
-  top: number,
-  bottom: number,
-): number {
-  'worklet';
-  const values: number[] = [];
-  for (let row = top; row < bottom; row++) values.push(luma[row * columnCount]);
-  return getQuantile(values, 0.5);
 }
 
 /**
@@ -47,8 +35,8 @@ export function findKeyboard(upper: Strip, lower: Strip): Keyboard | null {
 
   // The shot without the keyboard keeps the colour that prevails above it.
   const top = rowCount - panelHeight;
-  const background = getMedianEdgeLuma(upper, 0, top);
+  const background = getMedianLuma(upper, 0, 0, top);
   const getDistance = (strip: Strip): number =>
-    Math.abs(getMedianEdgeLuma(strip, top, rowCount) - background);
+    Math.abs(getMedianLuma(strip, 0, top, rowCount) - background);
   return { isInUpper: getDistance(upper) > getDistance(lower), top };
 }

@@ -1,15 +1,11 @@
 import type { Alignment } from './certainty';
-import { getTolerance } from './comparison';
-import { getPatchTop } from './patches';
+import { getTolerance, type RowRange } from './comparison';
+import { getPatchTop, PATCH_HEIGHT } from './patches';
 import type { ShotPair } from './shotPair';
 
-/** The rows of the upper shot whose content the lower shot repeats. */
-export interface OverlapRows {
-  top: number;
-  bottom: number;
-}
-
 const MIN_SLOPE = 8;
+// A bar is often only slightly lighter or darker than the page.
+const MAX_TOLERANCE = 6;
 // Low, so that content beside an overlay or over a wallpaper still counts.
 const MISMATCH_WEIGHT = 0.15;
 // The search stops once the score falls by this many wholly mismatched rows.
@@ -18,14 +14,14 @@ const MAX_MISMATCHED_ROW_COUNT = 80;
 /** Positive if `row` of the upper shot moved by the shift; 0 if it is blank. */
 function scoreRow(
   { upper, lower, columns }: ShotPair,
-  { shift, noise }: Alignment,
+  alignment: Alignment,
   row: number,
 ): number {
   'worklet';
   const { columnCount, luma: upperLuma } = upper;
   const lowerLuma = lower.luma;
-  const offset = shift * columnCount;
-  const tolerance = getTolerance(noise, 0) / 2;
+  const offset = alignment.shift * columnCount;
+  const tolerance = Math.min(getTolerance(alignment, 0) / 2, MAX_TOLERANCE);
   let score = 0;
   for (let position = 0; position < columns.length; position++) {
     const index = row * columnCount + columns[position];
@@ -68,18 +64,31 @@ function findLastMovedRow(
   return lastRow;
 }
 
-/** Grows the matched patches, row by row, to the edges of the fixed bars. */
+function getVerifiedRows(
+  { upper }: ShotPair,
+  { rows, matches, conflicts }: Alignment,
+): RowRange {
+  'worklet';
+  if (conflicts.length === 0) {
+    return { top: rows.top + PATCH_HEIGHT, bottom: rows.bottom - PATCH_HEIGHT };
+  }
+  // A conflict may be an unmeasured bar, with chance matches inside it.
+  const inset = Math.floor(matches.length / 10);
+  return {
+    top: getPatchTop(upper, matches[inset]),
+    bottom: getPatchTop(upper, matches[matches.length - 1 - inset]),
+  };
+}
+
+/** Grows the verified overlap, row by row, to the edges of the fixed bars. */
 export function findOverlapRows(
   pair: ShotPair,
   alignment: Alignment,
-): OverlapRows {
+): RowRange {
   'worklet';
   const { upper, lower } = pair;
-  const { matches, shift } = alignment;
-  // The outermost matches may be coincidences inside a bar.
-  const inset = Math.floor(matches.length / 10);
-  const firstRow = getPatchTop(upper, matches[inset]);
-  const lastRow = getPatchTop(upper, matches[matches.length - 1 - inset]);
+  const { shift } = alignment;
+  const { top: firstRow, bottom: lastRow } = getVerifiedRows(pair, alignment);
   const rowLimit = Math.min(upper.rowCount, lower.rowCount + shift);
   // The strip's blur spreads each bar over one row of content.
   return {

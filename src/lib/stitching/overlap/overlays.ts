@@ -21,6 +21,7 @@ const MAX_NEGLIGIBLE_COUNT = 8;
 // Ratios of the short side.
 const MAX_OVERLAY_HEIGHT = 0.4;
 const PILL = {
+  minFlatShare: 0.1,
   minHeight: 0.03,
   maxHeight: 0.12,
   maxWidth: 0.5,
@@ -73,6 +74,26 @@ function isButton(
   );
 }
 
+/** Whether both shots have texture all over `cluster`. A pill has flat padding. */
+function isChangedText(
+  { upper, lower }: ShotPair,
+  { patches }: Cluster,
+  shift: number,
+): boolean {
+  'worklet';
+  const { columnCount } = upper;
+  const offset = Math.floor(shift / PATCH_HEIGHT) * columnCount;
+  const flatPatches = patches.filter(
+    (patch) =>
+      upper.contrasts[patch] < MIN_CONTRAST ||
+      Math.max(
+        lower.contrasts[patch - offset],
+        lower.contrasts[patch - offset - columnCount],
+      ) < MIN_CONTRAST,
+  );
+  return flatPatches.length < patches.length * PILL.minFlatShare;
+}
+
 function findCause(
   pair: ShotPair,
   cluster: Cluster,
@@ -81,7 +102,8 @@ function findCause(
   'worklet';
   const { upper, fixedMask } = pair;
   const { patches, bounds } = cluster;
-  if (isDatePill(pair, cluster, shift)) return 'lowerOverlay';
+  if (isDatePill(pair, cluster, shift) && !isChangedText(pair, cluster, shift))
+    return 'lowerOverlay';
   if (isButton(pair, cluster, shift)) return 'upperOverlay';
   if (bounds.h > MAX_OVERLAY_HEIGHT * upper.shortSide) return 'conflicts';
   // Any other overlay must show in both shots at the same position.

@@ -1,6 +1,21 @@
-import { PATCH_HEIGHT, type Strip } from './strip';
+/** A shot in greyscale, narrowed to a few columns at its full height. */
+export interface Strip {
+  columnCount: number;
+  rowCount: number;
+  /** The shot's width in pixels. */
+  width: number;
+  /** The shot's shorter side in pixels. Lengths on screen are ratios of it. */
+  shortSide: number;
+  luma: Uint8Array;
+  /** The RGBA bytes of the first row of each patch. */
+  colors: Uint8Array;
+}
 
-export { PATCH_HEIGHT };
+/**
+ * A patch is one column of a strip, `PATCH_HEIGHT` rows tall. It also reads the
+ * first row of the next patch, so that no edge falls between two patches.
+ */
+export const PATCH_HEIGHT = 8;
 /** The luma range from which a patch counts as textured. */
 export const MIN_CONTRAST = 12;
 /** The luma range, or patch error, that rounding alone can cause. */
@@ -61,7 +76,7 @@ export function isTextLike(
 
 /**
  * How much `patch` of `upper` differs from the pixels `shift` rows higher in
- * `lower`, in luma levels. A uniform tint does not count.
+ * `lower`, in luma levels. `shift` may be fractional.
  */
 export function measurePatchError(
   upper: Strip,
@@ -75,14 +90,34 @@ export function measurePatchError(
   const column = patch % columnCount;
   const start = (patch - column) * PATCH_HEIGHT + column;
   const end = start + PATCH_HEIGHT * columnCount;
-  const offset = shift * columnCount;
-  let min = upperLuma[end] - lowerLuma[end - offset];
-  let max = min;
+  const wholeShift = Math.floor(shift);
+  const fraction = shift - wholeShift;
+  const offset = wholeShift * columnCount;
+  let min = 0;
+  let max = 0;
   // The strip is blurred vertically, so every second row is enough.
-  for (let index = start; index < end; index += 2 * columnCount) {
-    const difference = upperLuma[index] - lowerLuma[index - offset];
+  for (let index = start; index <= end; index += 2 * columnCount) {
+    let lowerValue = lowerLuma[index - offset];
+    if (fraction > 0) {
+      lowerValue +=
+        fraction * (lowerLuma[index - offset - columnCount] - lowerValue);
+    }
+    const difference = upperLuma[index] - lowerValue;
     if (difference < min) min = difference;
     else if (difference > max) max = difference;
   }
   return max - min;
+}
+
+/** The index of the first of the ascending `patches` that is at least `patch`. */
+export function findLowerBound(patches: number[], patch: number): number {
+  'worklet';
+  let low = 0;
+  let high = patches.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (patches[middle] < patch) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

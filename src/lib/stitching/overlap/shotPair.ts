@@ -1,3 +1,4 @@
+import { findFooterRim } from './dividers';
 import { countStatusBarRows, measureFixedBar } from './fixedBars';
 import { findKeyboard } from './keyboard';
 import { measurePatchError, ROUNDING_TOLERANCE } from './patches';
@@ -15,13 +16,16 @@ export interface ShotPair {
   headerHeight: number;
   upperFooterTop: number;
   lowerFooterTop: number;
-  /** Whether just one shot shows a keyboard. Its input bar is not measured. */
-  hasKeyboardChange: boolean;
+  /** Of the unmeasured bar on a keyboard that only one shot shows, or 0. */
+  maxInputBarHeight: number;
 }
 
 export const SCROLLBAR_COLUMN_COUNT = 2;
+const MIN_CHANGED_COLUMN_COUNT = 12;
 // Allows for JPEG noise and for a translucent overlay.
 const CONTRAST_TOLERANCE = 0.15;
+// A ratio of the shot's height.
+const MAX_INPUT_BAR_RATIO = 0.12;
 
 function buildFixedMask(upper: Shot, lower: Shot): Uint8Array {
   'worklet';
@@ -48,17 +52,16 @@ function findScrollingColumns(upper: Shot, fixedMask: Uint8Array): number[] {
   'worklet';
   const { columnCount } = upper;
   const start = countStatusBarRows(upper) * columnCount;
-  const columns: number[] = [];
-  for (
-    let column = 0;
-    column < columnCount - SCROLLBAR_COLUMN_COUNT;
-    column++
-  ) {
+  const allColumns = [...Array(columnCount - SCROLLBAR_COLUMN_COUNT).keys()];
+  const changedColumns = allColumns.filter((column) => {
     let patch = start + column;
     while (fixedMask[patch]) patch += columnCount;
-    if (patch < fixedMask.length) columns.push(column);
-  }
-  return columns;
+    return patch < fixedMask.length;
+  });
+  // Look-alike rows that scroll by whole rows change only in their numbers.
+  return changedColumns.length < MIN_CHANGED_COLUMN_COUNT
+    ? allColumns
+    : changedColumns;
 }
 
 export function pairShots(upper: Shot, lower: Shot): ShotPair {
@@ -67,19 +70,20 @@ export function pairShots(upper: Shot, lower: Shot): ShotPair {
   const columns = findScrollingColumns(upper, fixedMask);
   const footerHeight = measureFixedBar(upper, lower, columns, 'footer');
   const keyboard = findKeyboard(upper, lower);
+  const findFooterTop = (shot: Shot, isUpper: boolean): number => {
+    if (!keyboard) return shot.rowCount - footerHeight;
+    return keyboard.isInUpper === isUpper
+      ? keyboard.top
+      : findFooterRim(shot, columns);
+  };
   return {
     upper,
     lower,
     fixedMask,
     columns,
     headerHeight: measureFixedBar(upper, lower, columns, 'header'),
-    upperFooterTop: keyboard?.isInUpper
-      ? keyboard.top
-      : upper.rowCount - footerHeight,
-    lowerFooterTop:
-      keyboard && !keyboard.isInUpper
-        ? keyboard.top
-        : lower.rowCount - footerHeight,
-    hasKeyboardChange: keyboard !== null,
+    upperFooterTop: findFooterTop(upper, true),
+    lowerFooterTop: findFooterTop(lower, false),
+    maxInputBarHeight: keyboard ? upper.rowCount * MAX_INPUT_BAR_RATIO : 0,
   };
 }

@@ -8,28 +8,20 @@ export interface ShiftCandidate {
 
 // Bounds the quadratic cost of a key that repeats all over both shots.
 const MAX_PAIRS_PER_KEY = 1024;
+const MIN_VOTES = 0.5;
 const PEAK_RADIUS = 2;
 
-function findPeaks(
-  votes: Float32Array,
-  zeroIndex: number,
-  minVotes: number,
-): ShiftCandidate[] {
+function findPeaks(votesByShift: Map<number, number>): ShiftCandidate[] {
   'worklet';
   const peaks: ShiftCandidate[] = [];
-  for (let index = 0; index < votes.length; index++) {
-    if (votes[index] < minVotes) continue;
-    let isPeak = true;
+  votesByShift.forEach((votes, shift) => {
+    if (votes < MIN_VOTES) return;
     for (let distance = 1; distance <= PEAK_RADIUS; distance++) {
-      if (
-        votes[index - distance] >= votes[index] ||
-        votes[index + distance] > votes[index]
-      ) {
-        isPeak = false;
-      }
+      if ((votesByShift.get(shift - distance) ?? 0) >= votes) return;
+      if ((votesByShift.get(shift + distance) ?? 0) > votes) return;
     }
-    if (isPeak) peaks.push({ shift: index - zeroIndex, votes: votes[index] });
-  }
+    peaks.push({ shift, votes });
+  });
   return peaks.sort((a, b) => b.votes - a.votes);
 }
 
@@ -40,10 +32,9 @@ function findPeaks(
 export function voteForShifts(
   upper: Float64Array,
   lower: Float64Array,
-  maxShift: number,
 ): ShiftCandidate[] {
   'worklet';
-  const votes = new Float32Array(2 * maxShift);
+  const votes = new Map<number, number>();
   let upperStart = 0;
   let lowerStart = 0;
   while (upperStart < upper.length && lowerStart < lower.length) {
@@ -58,7 +49,8 @@ export function voteForShifts(
       if (pairCount <= MAX_PAIRS_PER_KEY) {
         for (let i = upperStart; i < upperEnd; i++) {
           for (let j = lowerStart; j < lowerEnd; j++) {
-            votes[(upper[i] - lower[j] + maxShift) | 0] += 1 / pairCount;
+            const shift = upper[i] - lower[j];
+            votes.set(shift, (votes.get(shift) ?? 0) + 1 / pairCount);
           }
         }
       }
@@ -66,5 +58,5 @@ export function voteForShifts(
       lowerStart = lowerEnd;
     }
   }
-  return findPeaks(votes, maxShift, 0.5);
+  return findPeaks(votes);
 }

@@ -63,13 +63,15 @@ function isWallpaper(
     (count) => count >= MIN_PATCHES_PER_BAND,
   );
   const { start, end } = getOverlapPatches(pair, shift);
+  const patchOffset = getPatchOffset(pair, shift);
+  const isMismatch = (patch: number): boolean =>
+    patch >= start &&
+    patch < end &&
+    measurePatchError(upper, lower, patch, shift) > baseTolerance;
   return (
     filledBands.length >= MIN_BAND_COUNT &&
     patches.some(
-      (patch) =>
-        patch >= start &&
-        patch < end &&
-        measurePatchError(upper, lower, patch, shift) > baseTolerance,
+      (patch) => isMismatch(patch) || isMismatch(patch + patchOffset),
     )
   );
 }

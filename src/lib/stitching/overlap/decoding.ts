@@ -10,25 +10,8 @@ import {
   readPixels,
   runAndDispose,
 } from '@/lib/skia/images';
-
-/** A shot in greyscale, narrowed to a few columns at its full height. */
-export interface Strip {
-  columnCount: number;
-  rowCount: number;
-  /** The shot's width in pixels. */
-  width: number;
-  /** The shot's shorter side in pixels. Lengths on screen are ratios of it. */
-  shortSide: number;
-  luma: Uint8Array;
-  /** The RGBA bytes of the first row of each patch. */
-  colors: Uint8Array;
-}
-
-/**
- * A patch is one column of a strip, `PATCH_HEIGHT` rows tall. It also reads the
- * first row of the next patch, so that no edge falls between two patches.
- */
-export const PATCH_HEIGHT = 8;
+import { PATCH_HEIGHT, type Strip } from './patches';
+import { analyzeStrip, type Shot } from './shot';
 
 // About one character, so that a single different digit still shows.
 const COLUMN_WIDTH = 16;
@@ -85,4 +68,9 @@ export function decodeStrip(bytes: Uint8Array): Strip {
     luma,
     colors,
   };
+}
+
+export function decodeShot(bytes: Uint8Array): Shot {
+  'worklet';
+  return analyzeStrip(decodeStrip(bytes));
 }
