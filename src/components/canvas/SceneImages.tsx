@@ -18,6 +18,8 @@ import type { VisibleTile } from './useVisibleTiles';
 // With more tiles in view, each is small on screen and is decoded reduced.
 const MAX_FULL_SIZE_TILES = 4;
 const REDUCED_TILE_WIDTH = 128;
+// A joined shot continues under the next, or a hairline would show between them.
+const SEAM_UNDERLAP = 16;
 
 function getPositionStyle({ x, y, w, h }: Rect): ViewStyle {
   return { position: 'absolute', left: x, top: y, width: w, height: h };
@@ -54,7 +56,6 @@ function TileImage({ path, rect, isFullSize }: TileImageProps): ReactNode {
     <View
       style={{
         ...getPositionStyle(getFullRect(size)),
-        backgroundColor: WHITE,
         transformOrigin: 'top left',
         transform: [
           { translateX: rect.x },
@@ -114,11 +115,20 @@ export const SceneImages = memo(function SceneImages({
             { backgroundColor: scene.background },
           ]}
         >
+          {scene.slices.map(({ source, layoutRect }) => (
+            <View
+              key={source.assetId}
+              style={[getPositionStyle(layoutRect), { backgroundColor: WHITE }]}
+            />
+          ))}
           {scene.slices.map(({ source, sourceRect, layoutRect }) => (
             <View
               key={source.assetId}
               className="overflow-hidden"
-              style={getPositionStyle(layoutRect)}
+              style={getPositionStyle({
+                ...layoutRect,
+                h: layoutRect.h + SEAM_UNDERLAP,
+              })}
             >
               {source.tiles
                 .filter(({ path }) => visiblePaths.includes(path))

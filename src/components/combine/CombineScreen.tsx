@@ -92,8 +92,16 @@ export function CombineScreen({ draft }: { draft: Draft }): ReactNode {
       ListHeaderComponent={
         <View className={`${CONTENT_COLUMN} gap-tileGap py-2`}>
           <UnsavedNotice />
-          <JoinOffer scene={scene} search={search} onChange={applyChanges} />
-          <LayoutControls {...editProps} />
+          <LayoutControls
+            joinOffer={
+              <JoinOffer
+                scene={scene}
+                search={search}
+                onChange={applyChanges}
+              />
+            }
+            {...editProps}
+          />
           <AppText role="heading" variant="section" tone="heading">
             Order
           </AppText>

@@ -30,7 +30,8 @@ export function LayoutControls({
   layout,
   onPreview,
   onChange,
-}: LayoutEditProps): ReactNode {
+  joinOffer,
+}: LayoutEditProps & { joinOffer: ReactNode }): ReactNode {
   return (
     <>
       <SegmentedSwitch
@@ -39,7 +40,9 @@ export function LayoutControls({
         value={layout.mode}
         onChange={(mode) => onChange({ mode })}
       />
-      {layout.mode === 'tiled' && (
+      {layout.mode === 'vertical' ? (
+        joinOffer
+      ) : (
         <ChipGroup
           label="Columns"
           options={COLUMN_OPTIONS}

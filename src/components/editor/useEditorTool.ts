@@ -5,7 +5,7 @@ import { getAreaBoxes } from '@/lib/drafts/areaBoxes';
 import { cropDraft } from '@/lib/drafts/imageEdits';
 import { moveRedactionBox } from '@/lib/drafts/redactionEdits';
 import { getCropRect } from '@/lib/geometry/crop';
-import { intersectRects } from '@/lib/geometry/rect';
+import { getCoveredRatio, intersectRects } from '@/lib/geometry/rect';
 import type { Draft, Rect } from '@/lib/schemas/draft';
 import { anchorRect } from '@/lib/stitching/placement';
 import { buildScene } from '@/lib/stitching/scene';
@@ -85,10 +85,20 @@ export function useEditorTool(
       actions.hideAreas([anchorRect(buildScene(draft), area)]);
     } else if (selectedBox) {
       const { redaction, box } = selectedBox;
-      actions.applyEdit((current) =>
+      const edited = actions.applyEdit((current) =>
         moveRedactionBox(current, redaction, box, rect),
+      )!;
+      const { id, parts } = edited.redactions.find(
+        (item) => item.id === redaction.id,
+      )!;
+      const overlaps = getAreaBoxes(buildScene(edited), parts).map(
+        (editedBox) => getCoveredRatio(rect, editedBox),
       );
-      setSelection({ kind: 'redaction', id: redaction.id, boxIndex: 0 });
+      setSelection({
+        kind: 'redaction',
+        id,
+        boxIndex: overlaps.indexOf(Math.max(...overlaps)),
+      });
     }
   }
 

@@ -41,6 +41,8 @@ export function Pill({
           tone={contentTone}
           className="shrink"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={1 / BAR_FONT_SCALE}
           maxFontSizeMultiplier={BAR_FONT_SCALE}
         >
           {label}

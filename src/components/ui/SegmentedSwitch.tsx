@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { GLYPH_ADVANCE, spacing, typeScale } from '@/theme/tokens';
 import { AppText, BAR_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -8,6 +9,15 @@ export interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+}
+
+/** Segments are equal, unless that would cut a label short. */
+function getMinSegmentWidth(label: string): number {
+  const glyphWidth = typeScale.compact[0] * GLYPH_ADVANCE;
+  return Math.max(
+    spacing.touchTarget,
+    Math.ceil(label.length * glyphWidth) + 12,
+  );
 }
 
 export function SegmentedSwitch<Value>({
@@ -29,17 +39,19 @@ export function SegmentedSwitch<Value>({
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            className="shrink grow"
+            className="flex-1"
+            style={{ minWidth: getMinSegmentWidth(option.label) }}
             haptic="selection"
             onPress={() => !isSelected && onChange(option.value)}
           >
             <View
-              className={`my-1 items-center rounded-field px-1 py-2 ${isSelected ? 'bg-tone-action' : ''}`}
+              className={`my-1 items-center rounded-field py-2 ${isSelected ? 'bg-tone-action' : ''}`}
             >
               <AppText
                 variant="control"
                 tone={isSelected ? 'onAccent' : 'secondary'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={BAR_FONT_SCALE}
               >
                 {option.label}

@@ -21,21 +21,29 @@ function canMergeBoxes(scene: Scene, a: Rect, b: Rect): boolean {
   );
 }
 
+/** A merged box is added again, since it may now continue another one. */
+function addBox(scene: Scene, boxes: Rect[], added: Rect): Rect[] {
+  const match = boxes.find((box) => canMergeBoxes(scene, box, added));
+  if (!match) return [...boxes, added];
+  return addBox(
+    scene,
+    boxes.filter((box) => box !== match),
+    getBounds([match, added]),
+  );
+}
+
 /**
  * The boxes that the user sees for `parts`, in pixels of the working image.
  * Parts that continue across a seam form one box.
  */
 export function getAreaBoxes(scene: Scene, parts: AreaPart[]): Rect[] {
-  const boxes: Rect[] = [];
-  for (const rect of projectParts(scene, parts)) {
-    const index = boxes.findIndex((box) => canMergeBoxes(scene, box, rect));
-    if (index === -1) boxes.push(rect);
-    else boxes[index] = getBounds([boxes[index], rect]);
-  }
-  return boxes;
+  return projectParts(scene, parts).reduce<Rect[]>(
+    (boxes, rect) => addBox(scene, boxes, rect),
+    [],
+  );
 }
 
-/** Replaces the parts shown as `oldBox`. The parts of `newBox` come first. */
+/** Replaces the parts shown as `oldBox`.  */
 export function replaceAreaBox(
   scene: Scene,
   parts: AreaPart[],

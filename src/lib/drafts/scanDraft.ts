@@ -1,6 +1,12 @@
-import { type TaskOptions, throwIfCancelled } from '@/lib/async/task';
+import {
+  applyTimeout,
+  type TaskOptions,
+  throwIfCancelled,
+} from '@/lib/async/task';
 import type { SourceImage, Suggestion } from '@/lib/schemas/draft';
 import type { Scanner } from '@/lib/services/scanner';
+
+const TIMEOUT_PER_TILE_MS = 90_000;
 
 /** Scans every source whole, and rejects if any one of them fails. */
 export async function scanSources(
@@ -15,7 +21,7 @@ export async function scanSources(
   ): Promise<Suggestion[]> {
     const suggestions: Suggestion[] = [];
     for (const [index, { copiedPath, ...image }] of sources.entries()) {
-      const found = await scanner.scan(copiedPath, {
+      const scan = scanner.scan(copiedPath, {
         image,
         knownNames,
         alwaysHide,
@@ -23,8 +29,9 @@ export async function scanSources(
         onProgress: (progress) =>
           onPassProgress?.((index + progress) / sources.length),
       });
+      const timeoutMs = TIMEOUT_PER_TILE_MS * image.tiles.length;
+      suggestions.push(...(await applyTimeout(scan, timeoutMs)));
       throwIfCancelled(signal);
-      suggestions.push(...found);
     }
     return suggestions;
   }

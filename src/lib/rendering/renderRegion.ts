@@ -79,6 +79,7 @@ export async function renderRegion<Result>(
           outputRect: mapToOutput(tileRect, mapping),
           outputClip: mapSliceToOutput(layoutRect, mapping),
         };
+        throwIfCancelled(signal);
         const image = await reader.loadImage(tile.path);
         await runner.runWorklet(
           paintTile,
@@ -87,12 +88,12 @@ export async function renderRegion<Result>(
           placement,
           slicePatches,
         );
-        throwIfCancelled(signal);
       }
       outputPatches.push(...slicePatches);
       // The last share is left for `readSurface`.
       onProgress?.((index + 1) / (slices.length + 1));
     }
+    throwIfCancelled(signal);
     await runner.runWorklet(endPainting, surface, outputPatches, filterScale);
     return await readSurface(surface);
   } finally {

@@ -1,7 +1,6 @@
 import {
   FilterMode,
   MipmapMode,
-  Skia,
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';

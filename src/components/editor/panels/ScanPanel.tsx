@@ -10,7 +10,7 @@ import { useAppModel } from '@/lib/stores/context';
 import type { EditorActions } from '../editorActions';
 import { PanelMessage, PanelRow } from './PanelParts';
 
-const TAP_HINT = 'Tap a word or picture to hide it, or drag across words.';
+const TAP_HINT = 'Tap a word or picture to hide it,\nor drag across words.';
 
 interface ScanPanelProps {
   draft: Draft;
@@ -39,7 +39,7 @@ export function ScanPanel({
 }: ScanPanelProps): ReactNode {
   if (draft.scanState === 'scanning') return <ScanProgress />;
   const hasSuggestions = draft.suggestions.length > 0;
-  const counts = `${formatCount(draft.redactions.length, 'redaction')}, ${formatCount(visibleDetails.length, 'suggestion')} left`;
+  const counts = `${formatCount(draft.redactions.length, 'redaction')}, ${formatCount(visibleDetails.length, 'suggestion')} left.\nTap anything else to hide it.`;
   return (
     <>
       {draft.scanState === 'none' && (
