@@ -41,7 +41,7 @@ export function hashBytes(bytes) {
 export function listPngChunkTypes(bytes) {
   const buffer = Buffer.from(bytes);
   const types = new Set();
-  for (let offset = 8; offset < buffer.length; ) {
+  for (let offset = 8; offset < buffer.length;) {
     types.add(buffer.toString('latin1', offset + 4, offset + 8));
     offset += 12 + buffer.readUInt32BE(offset);
   }
