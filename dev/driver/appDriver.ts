@@ -47,13 +47,12 @@ export class AppDriver {
     await this.page.getByRole('switch', { name }).click();
   }
 
-  /** Starts, or kills and restarts, the app. `switches` persist. */
+  /** Starts, or kills and restarts, the app. Later launches keep `switches`. */
   async launchApp(
     switches: Partial<SwitchValues> = {},
     route = '/',
   ): Promise<void> {
-    await this.page.goto(`${this.url}/favicon.ico`);
-    await this.page.evaluate((changes) => {
+    await this.page.addInitScript((changes) => {
       const stored = JSON.parse(localStorage.getItem('dev-switches') ?? '{}');
       localStorage.setItem(
         'dev-switches',

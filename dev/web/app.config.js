@@ -6,5 +6,5 @@ module.exports = {
   version,
   platforms: ['web'],
   extra: { router: { sitemap: false } },
-  web: { favicon: '../../assets/favicon.png' },
+  web: { favicon: require.resolve('../../assets/favicon.png') },
 };
