@@ -1,7 +1,7 @@
-import { type Alignment, isCertain } from './certainty';
+import { isCertain } from './certainty';
 import { excludeChangedBars } from './changedBars';
 import { compareAtShift } from './comparison';
-import { explainMismatches } from './overlays';
+import { type Alignment, explainMismatches } from './overlays';
 import { findNextShift, keepPlausibleShifts } from './probes';
 import type { ShotPair } from './shotPair';
 import { voteForShifts } from './voting';
@@ -10,7 +10,7 @@ import { excludeWallpaper } from './wallpaper';
 const MAX_CANDIDATE_COUNT = 64;
 const MAX_COMPARISON_COUNT = 4;
 
-export function alignAtShift(pair: ShotPair, shift: number): Alignment {
+function alignAtShift(pair: ShotPair, shift: number): Alignment {
   'worklet';
   const rawComparison = compareAtShift(pair, shift);
   let comparison = excludeChangedBars(pair, rawComparison);

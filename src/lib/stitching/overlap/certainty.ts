@@ -1,22 +1,13 @@
-import {
-  type Comparison,
-  getOverlapPatches,
-  getPatchOffset,
-  getTolerance,
-} from './comparison';
-import type { MismatchCauses } from './overlays';
+import { getOverlapPatches, getTolerance } from './comparison';
+import type { Alignment } from './overlays';
 import {
   findLowerBound,
   getPatchTop,
-  isTextLike,
   measurePatchError,
-  MIN_CONTRAST,
   PATCH_HEIGHT,
 } from './patches';
 import type { ShotPair } from './shotPair';
-
-/** A comparison whose mismatches are sorted by cause. */
-export type Alignment = Comparison & MismatchCauses;
+import { findSupport } from './support';
 
 // About one word.
 const MIN_SUPPORT_COUNT = 24;
@@ -29,63 +20,7 @@ const DISTINCT_ERROR_FACTOR = 1.3;
 const RIVAL_OFFSETS = [0, -1, 1, -0.5, 0.5];
 // Ratios of the short side. The letters of one line are about 0.04 tall.
 const MIN_OVERLAP_HEIGHT = 0.055;
-const MIN_OVERLAP_HEIGHT_WITHOUT_TEXT = 0.14;
 const MIN_SUPPORT_HEIGHT_WITH_CONFLICTS = 0.15;
-const OVERLAY_MARGIN_COLUMN_COUNT = 3;
-const COLOR_TOLERANCE = 12;
-const MAX_RECOLORED_SHARE = 0.05;
-
-/** Whether flat areas differ in colour, which equal luma does not rule out. */
-function isRecolored(pair: ShotPair, shift: number): boolean {
-  'worklet';
-  const { upper, lower } = pair;
-  const { start, end } = getOverlapPatches(pair, shift);
-  const offset = 4 * getPatchOffset(pair, shift);
-  const step = 5;
-  let recoloredCount = 0;
-  for (let patch = start; patch < end; patch += step) {
-    // The colours are sampled up to half a patch apart.
-    const contrast =
-      upper.contrasts[patch] + upper.contrasts[patch - upper.columnCount];
-    if (contrast >= MIN_CONTRAST || pair.fixedMask[patch]) continue;
-    const red = 4 * patch;
-    const blue = red + 2;
-    if (
-      Math.abs(upper.colors[red] - lower.colors[red - offset]) >
-        COLOR_TOLERANCE ||
-      Math.abs(upper.colors[blue] - lower.colors[blue - offset]) >
-        COLOR_TOLERANCE
-    ) {
-      recoloredCount += step;
-    }
-  }
-  return recoloredCount > (end - start) * MAX_RECOLORED_SHARE;
-}
-
-/**
- * The matches that count as proof. Outlines and simple pictures recur, so after
- * any mismatch only text counts, and only away from a supposed overlay.
- */
-function findSupport(pair: ShotPair, alignment: Alignment): number[] {
-  'worklet';
-  const { upper } = pair;
-  const { isExact, matches, rows, shift, upperOverlay, lowerOverlay } =
-    alignment;
-  const isTall =
-    rows.bottom - rows.top >= upper.shortSide * MIN_OVERLAP_HEIGHT_WITHOUT_TEXT;
-  if (isExact && isTall && !isRecolored(pair, shift)) return matches;
-  const overlayMask = new Uint8Array(upper.contrasts.length);
-  for (const patch of upperOverlay.concat(lowerOverlay)) {
-    overlayMask.fill(
-      1,
-      patch - OVERLAY_MARGIN_COLUMN_COUNT,
-      patch + OVERLAY_MARGIN_COLUMN_COUNT + 1,
-    );
-  }
-  return matches.filter(
-    (patch) => !overlayMask[patch] && isTextLike(upper, patch),
-  );
-}
 
 /** The error above which `patch` surely shows different content. */
 function getDistinctError(

@@ -8,6 +8,9 @@ const MAX_SCREEN_ASPECT_RATIO = 2.3;
 // Ratios of the screen's height.
 const MAX_BAR_RATIO = 0.2;
 const SHADOW_RATIO = 0.012;
+// A small overlap cannot spare rows that might disprove it.
+const MAX_SHADOW_SHARE = 0.06;
+const RIM_MARGIN = 4;
 // A bar spans the screen, whereas a changed number does not.
 const MIN_BAR_WIDTH_SHARE = 0.5;
 
@@ -44,6 +47,36 @@ function hasSharedRim(
   );
 }
 
+/** Narrows `rows` past each divider near a bar that only that bar's shot has. */
+function trimToRims(
+  pair: ShotPair,
+  { shift, rows }: Comparison,
+  maxBarHeight: number,
+): RowRange {
+  'worklet';
+  const { upper, lower, columns, headerHeight, upperFooterTop } = pair;
+  const isInUpper = (row: number): boolean => hasDivider(upper, columns, row);
+  const isInLower = (row: number): boolean =>
+    hasDivider(lower, columns, row - shift);
+  let { top, bottom } = rows;
+  if (!hasSharedRim(pair, headerHeight)) {
+    const limit = Math.min(bottom, shift + maxBarHeight);
+    for (let row = top; row < limit; row++) {
+      if (isInLower(row) && !isInUpper(row)) top = row + RIM_MARGIN;
+    }
+  }
+  if (!hasSharedRim(pair, upperFooterTop)) {
+    const limit = Math.min(
+      upper.rowCount - maxBarHeight,
+      upperFooterTop - pair.maxInputBarHeight,
+    );
+    for (let row = bottom; row > limit && row > top; row--) {
+      if (isInUpper(row) && !isInLower(row)) bottom = row - RIM_MARGIN;
+    }
+  }
+  return { top, bottom };
+}
+
 /**
  * Narrows the overlap by the bars that differ between the shots, and so were
  * not measured: a collapsed header, an input bar on a keyboard, a shadow.
@@ -53,54 +86,37 @@ export function excludeChangedBars(
   comparison: Comparison,
 ): Comparison {
   'worklet';
-  const { upper, lower, columns } = pair;
-  const { shift, matches, mismatches } = comparison;
+  const { upper } = pair;
+  const { matches, mismatches } = comparison;
   if (mismatches.length === 0) return comparison;
   const screenHeight = Math.min(
     upper.rowCount,
     MAX_SCREEN_ASPECT_RATIO * upper.shortSide,
   );
-  const maxBarHeight = screenHeight * MAX_BAR_RATIO;
-  let { top, bottom } = comparison.rows;
-
-  const headerLimit = hasSharedRim(pair, pair.headerHeight)
-    ? top
-    : Math.min(bottom, shift + maxBarHeight);
-  for (let row = top; row < headerLimit; row++) {
-    if (
-      hasDivider(lower, columns, row - shift) &&
-      !hasDivider(upper, columns, row)
-    ) {
-      top = row + PATCH_HEIGHT / 2;
-    }
-  }
-  const minFooterTop = Math.min(
-    upper.rowCount - maxBarHeight,
-    pair.upperFooterTop - pair.maxInputBarHeight,
+  const rims = trimToRims(pair, comparison, screenHeight * MAX_BAR_RATIO);
+  const shadowHeight = Math.min(
+    screenHeight * SHADOW_RATIO,
+    (rims.bottom - rims.top) * MAX_SHADOW_SHARE,
   );
-  const footerLimit = hasSharedRim(pair, pair.upperFooterTop)
-    ? bottom
-    : Math.max(top, minFooterTop);
-  for (let row = bottom; row > footerLimit; row--) {
-    if (
-      hasDivider(upper, columns, row) &&
-      !hasDivider(lower, columns, row - shift)
-    ) {
-      bottom = row - PATCH_HEIGHT / 2;
-    }
-  }
-
-  const shadowHeight = screenHeight * SHADOW_RATIO;
-  const footerReach =
-    bottom < comparison.rows.bottom
-      ? shadowHeight
-      : Math.max(pair.maxInputBarHeight, shadowHeight);
-  top =
-    findWideMismatchRows(pair, mismatches, top, top + shadowHeight)?.bottom ??
-    top;
-  bottom =
-    findWideMismatchRows(pair, mismatches, bottom - footerReach, bottom)?.top ??
-    bottom;
+  const hasFooterRim = rims.bottom < comparison.rows.bottom;
+  const footerReach = Math.max(
+    shadowHeight,
+    hasFooterRim ? 0 : pair.maxInputBarHeight,
+  );
+  const header = findWideMismatchRows(
+    pair,
+    mismatches,
+    rims.top,
+    rims.top + shadowHeight,
+  );
+  const footer = findWideMismatchRows(
+    pair,
+    mismatches,
+    rims.bottom - footerReach,
+    rims.bottom,
+  );
+  const top = header?.bottom ?? rims.top;
+  const bottom = footer?.top ?? rims.bottom;
 
   const first = Math.ceil(top / PATCH_HEIGHT) * upper.columnCount;
   const limit = Math.floor(bottom / PATCH_HEIGHT) * upper.columnCount;

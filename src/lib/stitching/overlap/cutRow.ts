@@ -1,4 +1,4 @@
-import type { Alignment } from './certainty';
+import type { Alignment } from './overlays';
 import type { RowRange } from './comparison';
 import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
 import { getMedianLuma } from './quantile';

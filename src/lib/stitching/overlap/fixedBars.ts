@@ -5,6 +5,7 @@ const STATUS_BAR_RATIO = 0.12;
 const BAR_PADDING_RATIO = 0.07;
 // The backdrop of a translucent bar alters the contrast of its labels.
 const CONTRAST_TOLERANCE = 0.3;
+const MIN_LABEL_CONTRAST = 24;
 // Slopes over this many rows are compared, since a backdrop tints the luma.
 const SLOPE_SPAN = 3;
 
@@ -35,23 +36,28 @@ export function measureFixedBar(
   const statusBarHeight = isHeader
     ? countStatusBarRows(upper) * PATCH_HEIGHT
     : 0;
-  let height = Math.max(statusBarHeight, SLOPE_SPAN);
-  let texturedHeight = statusBarHeight;
-  for (let isFixed = true; isFixed && height < maxHeight;) {
-    const rowStart = (isHeader ? height : rowCount - 1 - height) * columnCount;
-    for (let position = 0; isFixed && position < columns.length; position++) {
-      const index = rowStart + columns[position];
+  const classifyRow = (row: number): 'changed' | 'textured' | 'blank' => {
+    let isTextured = false;
+    for (let position = 0; position < columns.length; position++) {
+      const index = row * columnCount + columns[position];
       const slope = luma[index] - luma[index + slopeOffset];
       const lowerSlope =
         lowerLuma[index - offset] - lowerLuma[index - offset + slopeOffset];
       if (slope === 0 && lowerSlope === 0) continue;
       const contrast = Math.abs(slope);
-      isFixed =
-        Math.abs(slope - lowerSlope) <=
-        MIN_CONTRAST + contrast * CONTRAST_TOLERANCE;
-      if (isFixed && contrast >= 2 * MIN_CONTRAST) texturedHeight = height;
+      const tolerance = MIN_CONTRAST + contrast * CONTRAST_TOLERANCE;
+      if (Math.abs(slope - lowerSlope) > tolerance) return 'changed';
+      if (contrast >= MIN_LABEL_CONTRAST) isTextured = true;
     }
-    if (isFixed) height++;
+    return isTextured ? 'textured' : 'blank';
+  };
+
+  let height = Math.max(statusBarHeight, SLOPE_SPAN);
+  let texturedHeight = statusBarHeight;
+  for (; height < maxHeight; height++) {
+    const rowKind = classifyRow(isHeader ? height : rowCount - 1 - height);
+    if (rowKind === 'changed') break;
+    if (rowKind === 'textured') texturedHeight = height;
   }
   const padding = Math.round(upper.shortSide * BAR_PADDING_RATIO);
   return height <= SLOPE_SPAN ? 0 : Math.min(height, texturedHeight + padding);

@@ -5,7 +5,7 @@ import { getMedianLuma } from './quantile';
 const MIN_KEYBOARD_RATIO = 0.22;
 const MAX_KEYBOARD_RATIO = 0.55;
 
-export interface Keyboard {
+interface Keyboard {
   isInUpper: boolean;
   top: number;
 }

@@ -1,6 +1,6 @@
 import type { Seam } from '@/lib/schemas/draft';
 import { findAlignment } from './alignment';
-import type { Alignment } from './certainty';
+import type { Alignment } from './overlays';
 import { chooseCutRow } from './cutRow';
 import { isDuplicate } from './duplicate';
 import { findOverlapRows } from './overlapRows';

@@ -1,4 +1,4 @@
-import type { Alignment } from './certainty';
+import type { Alignment } from './overlays';
 import { getTolerance, type RowRange } from './comparison';
 import { getPatchTop, PATCH_HEIGHT } from './patches';
 import type { ShotPair } from './shotPair';

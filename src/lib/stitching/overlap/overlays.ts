@@ -5,7 +5,7 @@ import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
 import type { ShotPair } from './shotPair';
 
 /** The mismatches of a comparison by cause, as patches of the upper shot. */
-export interface MismatchCauses {
+interface MismatchCauses {
   /** Under something that floats over the upper shot, such as a button. */
   upperOverlay: number[];
   /** Under something that floats over the lower shot, such as a date pill. */
@@ -14,13 +14,18 @@ export interface MismatchCauses {
   conflicts: number[];
 }
 
+/** A comparison whose mismatches are sorted by cause. */
+export type Alignment = Comparison & MismatchCauses;
+
 // An overlay's rim blends with the content, so only a part of it is unchanged.
 const MIN_FIXED_SHARE = 0.15;
 const MIN_FIXED_COUNT = 6;
 const MAX_NEGLIGIBLE_COUNT = 8;
-// Ratios of the short side.
+const FAINT_ERROR_FACTOR = 1.5;
+// Lengths are ratios of the short side.
 const MAX_OVERLAY_HEIGHT = 0.4;
 const PILL = {
+  minAspectRatio: 1.5,
   minFlatShare: 0.1,
   minHeight: 0.03,
   maxHeight: 0.12,
@@ -48,7 +53,7 @@ function isDatePill(
   return (
     bounds.h >= PILL.minHeight * shortSide &&
     bounds.h <= PILL.maxHeight * shortSide &&
-    bounds.w >= 1.5 * bounds.h &&
+    bounds.w >= PILL.minAspectRatio * bounds.h &&
     bounds.w <= PILL.maxWidth * shortSide &&
     Math.abs(getCenter(bounds).x - (sidebarWidth + width) / 2) <=
       PILL.maxOffCenter * shortSide &&
@@ -102,8 +107,12 @@ function findCause(
   'worklet';
   const { upper, fixedMask } = pair;
   const { patches, bounds } = cluster;
-  if (isDatePill(pair, cluster, shift) && !isChangedText(pair, cluster, shift))
+  if (
+    isDatePill(pair, cluster, shift) &&
+    !isChangedText(pair, cluster, shift)
+  ) {
     return 'lowerOverlay';
+  }
   if (isButton(pair, cluster, shift)) return 'upperOverlay';
   if (bounds.h > MAX_OVERLAY_HEIGHT * upper.shortSide) return 'conflicts';
   // Any other overlay must show in both shots at the same position.
@@ -115,8 +124,9 @@ function findCause(
     ).length;
   const minCount = Math.max(MIN_FIXED_COUNT, patches.length * MIN_FIXED_SHARE);
   if (countFixed(0) >= minCount) return 'upperOverlay';
-  if (countFixed(getPatchOffset(pair, shift)) >= minCount)
+  if (countFixed(getPatchOffset(pair, shift)) >= minCount) {
     return 'lowerOverlay';
+  }
   return 'conflicts';
 }
 
@@ -127,14 +137,10 @@ function isNegligible(
   comparison: Comparison,
 ): boolean {
   'worklet';
-  return (
-    patches.length <= MAX_NEGLIGIBLE_COUNT &&
-    patches.every(
-      (patch) =>
-        comparison.errors[patch] <= 1.5 * getTolerance(comparison, 0) &&
-        upper.contrasts[patch] <= 1.5 * getTolerance(comparison, 0),
-    )
-  );
+  const limit = FAINT_ERROR_FACTOR * getTolerance(comparison, 0);
+  const isFaint = (patch: number): boolean =>
+    comparison.errors[patch] <= limit && upper.contrasts[patch] <= limit;
+  return patches.length <= MAX_NEGLIGIBLE_COUNT && patches.every(isFaint);
 }
 
 export function explainMismatches(

@@ -1,5 +1,5 @@
 import { clampValue } from '@/lib/geometry/rect';
-import type { Alignment } from './certainty';
+import type { Alignment } from './overlays';
 import { getOverlapPatches, getTolerance } from './comparison';
 import {
   findLowerBound,

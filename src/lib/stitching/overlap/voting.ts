@@ -1,6 +1,6 @@
 import { findKeyEnd, ROW_RANGE } from './features';
 
-export interface ShiftCandidate {
+interface ShiftCandidate {
   /** Negative if the content moved down. */
   shift: number;
   votes: number;

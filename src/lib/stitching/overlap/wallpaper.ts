@@ -19,6 +19,8 @@ const BAND_COUNT = 8;
 const MIN_BAND_COUNT = 4;
 const MIN_PATCHES_PER_BAND = 4;
 const MIN_TINTED_SHARE = 0.03;
+// Each shot shows another part of the wallpaper, so errors exceed its range.
+const WALLPAPER_ERROR_FACTOR = 1.5;
 const MAX_BACKGROUND_ERROR = 64;
 
 /** Textured patches between the bars that, like their neighbours, did not move. */
@@ -151,7 +153,7 @@ export function excludeWallpaper(
       0.1,
     );
   const backgroundError = Math.max(
-    1.5 * wallpaperRange,
+    WALLPAPER_ERROR_FACTOR * wallpaperRange,
     measureTint(pair, comparison),
   );
   if (backgroundError === 0) return comparison;
