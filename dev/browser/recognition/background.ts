@@ -10,10 +10,11 @@ export const NO_SEED = -1;
 function isFlatAround(
   { pixels, width }: Bitmap,
   center: number,
-  radius: number,
+  radiusX: number,
+  radiusY: number,
 ): boolean {
-  for (let y = -radius; y <= radius; y++) {
-    for (let x = -radius; x <= radius; x++) {
+  for (let y = -radiusY; y <= radiusY; y++) {
+    for (let x = -radiusX; x <= radiusX; x++) {
       const distance = getColorDistance(pixels, center, center + y * width + x);
       if (distance > FLAT_TOLERANCE) return false;
     }
@@ -36,49 +37,73 @@ export function fillBackground(bitmap: Bitmap, blockSize: number): Int32Array {
     seeds[index] = seed;
     queue[queueLength++] = index;
   };
-  const radius = blockSize >> 1;
-  for (let y = radius; y < height - radius; y += radius) {
-    for (let x = radius; x < width - radius; x += radius) {
-      const index = y * width + x;
-      if (isFlatAround(bitmap, index, radius)) fillPixel(index, index);
+  const fillFromFlatBlocks = (radiusX: number, radiusY: number): void => {
+    queueLength = 0;
+    for (let y = radiusY; y < height - radiusY; y += radiusY) {
+      for (let x = radiusX; x < width - radiusX; x += blockSize >> 1) {
+        const index = y * width + x;
+        if (
+          seeds[index] === NO_SEED &&
+          isFlatAround(bitmap, index, radiusX, radiusY)
+        ) {
+          fillPixel(index, index);
+        }
+      }
     }
-  }
-  for (let head = 0; head < queueLength; head++) {
-    const index = queue[head];
-    const x = index % width;
-    if (x > 0) fillPixel(index - 1, seeds[index]);
-    if (x < width - 1) fillPixel(index + 1, seeds[index]);
-    if (index >= width) fillPixel(index - width, seeds[index]);
-    if (index + width < seeds.length) fillPixel(index + width, seeds[index]);
-  }
+    for (let head = 0; head < queueLength; head++) {
+      const index = queue[head];
+      const x = index % width;
+      if (x > 0) fillPixel(index - 1, seeds[index]);
+      if (x < width - 1) fillPixel(index + 1, seeds[index]);
+      if (index >= width) fillPixel(index - width, seeds[index]);
+      if (index + width < seeds.length) fillPixel(index + width, seeds[index]);
+    }
+  };
+  fillFromFlatBlocks(blockSize >> 1, blockSize >> 1);
+  // A chip or a selected row has room only for a strip above its text.
+  fillFromFlatBlocks(Math.round(2.5 * blockSize), Math.round(blockSize / 6));
   return seeds;
 }
 
-/** Returns a look-up of the pixel of median brightness around (x, y). */
-export function createMedianLookup(
+export interface LocalBackground {
+  /** The index of the pixel of median brightness. */
+  median: number;
+  /** How far the background's own texture strays from that pixel's colour. */
+  spread: number;
+}
+
+/** Returns an estimator of the background around (x, y), for where none is flat. */
+export function createBackgroundEstimator(
   { pixels, width, height }: Bitmap,
   step: number,
-): (x: number, y: number) => number {
+): (x: number, y: number) => LocalBackground {
   const columnCount = Math.ceil(width / step);
-  const medians = new Int32Array(columnCount * Math.ceil(height / step)).fill(
-    -1,
+  const estimates = new Array<LocalBackground | undefined>(
+    columnCount * Math.ceil(height / step),
   );
   const getBrightness = (index: number): number =>
     pixels[index * 4] + pixels[index * 4 + 1] + pixels[index * 4 + 2];
-  const findMedian = (x: number, y: number): number => {
+  const estimateBackground = (x: number, y: number): LocalBackground => {
     const samples: number[] = [];
-    for (let row = -MEDIAN_RADIUS; row <= MEDIAN_RADIUS; row++) {
+    for (let row = -MEDIAN_RADIUS; row <= MEDIAN_RADIUS; row += 2) {
       const rowStart = clampValue(y + row * step, 0, height - 1) * width;
       for (let column = -MEDIAN_RADIUS; column <= MEDIAN_RADIUS; column += 2) {
         samples.push(rowStart + clampValue(x + column * step, 0, width - 1));
       }
     }
     samples.sort((a, b) => getBrightness(a) - getBrightness(b));
-    return samples[samples.length >> 1];
+    const [lower, median, upper] = [1, 2, 3].map(
+      (quartile) => samples[(quartile * samples.length) >> 2],
+    );
+    // Text widens one side of the distribution, and texture both.
+    const spread = Math.min(
+      getColorDistance(pixels, median, lower),
+      getColorDistance(pixels, median, upper),
+    );
+    return { median, spread };
   };
   return (x, y) => {
     const cell = Math.floor(y / step) * columnCount + Math.floor(x / step);
-    if (medians[cell] < 0) medians[cell] = findMedian(x, y);
-    return medians[cell];
+    return (estimates[cell] ??= estimateBackground(x, y));
   };
 }

@@ -1,5 +1,13 @@
-import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
-import type { Size } from '@/lib/geometry/rect';
+import {
+  type Bitmap,
+  computeGradients,
+  getColorDistance,
+} from '@/lib/detection/pixels/bitmap';
+import { findComponents } from '@/lib/detection/pixels/components';
+import { isPhotoLike } from '@/lib/detection/pixels/photoTest';
+import { getElongation } from '@/lib/detection/regions';
+import { inflateRect, intersectRects, type Size } from '@/lib/geometry/rect';
+import type { Rect } from '@/lib/schemas/draft';
 import { NO_SEED } from './background';
 
 const MIN_BOUNDARY_CONTRAST = 28;
@@ -33,6 +41,14 @@ function forEachRun(
   for (let x = 0; x < width; x++) scanLine(x, width, height);
 }
 
+function maskForeground(seeds: Int32Array): Uint8Array {
+  const mask = new Uint8Array(seeds.length);
+  for (let index = 0; index < mask.length; index++) {
+    if (seeds[index] === NO_SEED) mask[index] = 1;
+  }
+  return mask;
+}
+
 function eraseRun(contrasts: Uint8Array, { start, step, length }: Run): void {
   for (let offset = 0; offset < length; offset++) {
     contrasts[start + offset * step] = 0;
@@ -46,10 +62,7 @@ export function eraseBoundaries(
   seeds: Int32Array,
   maxThickness: number,
 ): void {
-  const unfilled = contrasts.map((_, index) =>
-    Number(seeds[index] === NO_SEED),
-  );
-  forEachRun(unfilled, bitmap, (run) => {
+  forEachRun(maskForeground(seeds), bitmap, (run) => {
     const before = seeds[run.start - run.step];
     const after = seeds[run.start + run.length * run.step];
     if (
@@ -92,4 +105,41 @@ export function eraseRules(
     if (thinIndices.length < 0.6 * length) return;
     for (const index of thinIndices) contrasts[index] = 0;
   });
+}
+
+/** Erases avatars, since Tesseract garbles or skips the name beside one. */
+export function eraseSmallPhotos(
+  contrasts: Uint8Array,
+  bitmap: Bitmap,
+  seeds: Int32Array,
+  blockSize: number,
+): void {
+  const gradients = computeGradients(bitmap);
+  const shapes = findComponents(maskForeground(seeds), bitmap, 1);
+  // A blurred bold letter can pass for a photo, but it has another close by.
+  const isLetter = (rect: Rect): boolean =>
+    shapes.some(
+      (other) =>
+        other !== rect &&
+        other.h > 0.6 * rect.h &&
+        other.h < 2 * rect.h &&
+        intersectRects(inflateRect(rect, rect.h / 2, 0), other) !== null,
+    );
+  const photos = shapes.filter(
+    (rect) =>
+      rect.h >= 1.5 * blockSize &&
+      rect.h <= 12 * blockSize &&
+      getElongation(rect) <= 1.25 &&
+      isPhotoLike(bitmap, gradients, rect) &&
+      !isLetter(rect),
+  );
+  for (const { x, y, w, h } of photos) {
+    for (let row = y; row < y + h; row++) {
+      eraseRun(contrasts, {
+        start: row * bitmap.width + x,
+        step: 1,
+        length: w,
+      });
+    }
+  }
 }

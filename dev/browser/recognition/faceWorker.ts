@@ -2,8 +2,14 @@ import { setWasmPaths } from '@tensorflow/tfjs-backend-wasm';
 import { type GraphModel, loadGraphModel } from '@tensorflow/tfjs-converter';
 import { setBackend, type Tensor, tensor4d, tidy } from '@tensorflow/tfjs-core';
 import { SHEET_CELL_SIZE } from '@/lib/detection/pixels/faceSheets';
-import { isMostlyInside } from '@/lib/detection/regions';
-import { getFullRect, mapRect, type Size } from '@/lib/geometry/rect';
+import {
+  containsPoint,
+  getCenter,
+  getFullRect,
+  inflateRect,
+  mapRect,
+  type Size,
+} from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
 import { resampleRegion } from './canvas';
 import { serveRequests } from './workerChannel';
@@ -20,7 +26,10 @@ const ANCHORS_PER_ROW = INPUT_SIZE.width / ANCHOR_STRIDE;
 // A logit, a box and six landmarks.
 const VALUES_PER_ANCHOR = 17;
 const FACE_OUTPUT_NAME = 'Identity';
-const MIN_SCORE = 0.55;
+const MIN_SCORE = 0.65;
+// A score moves by tenths with the framing, so a lower one gets a second look.
+const MIN_CANDIDATE_SCORE = 0.25;
+const MAX_RECHECK_COUNT = 8;
 
 async function loadModel(): Promise<GraphModel> {
   setWasmPaths('/recognition/');
@@ -67,7 +76,7 @@ function detectInWindow(
   for (let anchor = 0; anchor < ANCHORS_PER_ROW ** 2; anchor++) {
     const offset = anchor * VALUES_PER_ANCHOR;
     const score = 1 / (1 + Math.exp(-output[offset]));
-    if (score < MIN_SCORE) continue;
+    if (score < MIN_CANDIDATE_SCORE) continue;
     const [dx, dy, w, h] = output.subarray(offset + 1);
     const x = ((anchor % ANCHORS_PER_ROW) + 0.5) * ANCHOR_STRIDE + dx - w / 2;
     const y =
@@ -78,21 +87,40 @@ function detectInWindow(
   return faces;
 }
 
-function suppressOverlaps(faces: ScoredFace[]): Rect[] {
-  const bestRects: Rect[] = [];
-  for (const { rect } of faces.sort((a, b) => b.score - a.score)) {
-    if (!isMostlyInside(rect, bestRects)) bestRects.push(rect);
+/** The best of each group of overlapping `faces`, best first. */
+function suppressOverlaps(faces: ScoredFace[]): ScoredFace[] {
+  const bestFaces: ScoredFace[] = [];
+  for (const face of faces.sort((a, b) => b.score - a.score)) {
+    const center = getCenter(face.rect);
+    if (!bestFaces.some(({ rect }) => containsPoint(rect, center)))
+      bestFaces.push(face);
   }
-  return bestRects;
+  return bestFaces;
+}
+
+function confirmFace(
+  model: GraphModel,
+  image: ImageBitmap,
+  face: Rect,
+): boolean {
+  return detectInWindow(model, image, inflateRect(face, face.w, face.h)).some(
+    ({ rect, score }) =>
+      score >= MIN_SCORE && containsPoint(face, getCenter(rect)),
+  );
 }
 
 const loadingModel = loadModel();
 
-serveRequests(async (image) => {
+serveRequests(async (image): Promise<Rect[]> => {
   const model = await loadingModel;
-  return suppressOverlaps(
+  const candidates = suppressOverlaps(
     listWindows(image).flatMap((window) =>
       detectInWindow(model, image, window),
     ),
   );
+  const sureFaces = candidates.filter(({ score }) => score >= MIN_SCORE);
+  const confirmedFaces = candidates
+    .slice(sureFaces.length, sureFaces.length + MAX_RECHECK_COUNT)
+    .filter(({ rect }) => confirmFace(model, image, rect));
+  return [...sureFaces, ...confirmedFaces].map(({ rect }) => rect);
 });

@@ -1,7 +1,11 @@
 import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
 import { clampValue, type Size } from '@/lib/geometry/rect';
-import { createMedianLookup, fillBackground, NO_SEED } from './background';
-import { eraseBoundaries, eraseRules } from './clutter';
+import {
+  createBackgroundEstimator,
+  fillBackground,
+  NO_SEED,
+} from './background';
+import { eraseBoundaries, eraseRules, eraseSmallPhotos } from './clutter';
 
 // Fainter marks, such as dividers and JPEG noise, are not raised to black.
 const MIN_INK_CONTRAST = 64;
@@ -19,7 +23,10 @@ function measureContrast(
   blockSize: number,
 ): Uint8Array {
   const { pixels, width, height } = bitmap;
-  const getMedianPixel = createMedianLookup(bitmap, Math.round(blockSize / 3));
+  const estimateBackground = createBackgroundEstimator(
+    bitmap,
+    Math.round(blockSize / 3),
+  );
   const contrasts = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
     const row = y * width;
@@ -29,11 +36,15 @@ function measureContrast(
       while (end < width && seeds[row + end] === NO_SEED) end++;
       // A longer run is a photo or a small button, with its own background.
       const isGlyph = start > 0 && end - start <= 3 * blockSize;
+      const flatBackground = { median: seeds[row + start - 1], spread: 0 };
       for (let x = start; x < end; x++) {
-        const background = isGlyph
-          ? seeds[row + start - 1]
-          : getMedianPixel(x, y);
-        contrasts[row + x] = getColorDistance(pixels, row + x, background);
+        const { median, spread } = isGlyph
+          ? flatBackground
+          : estimateBackground(x, y);
+        contrasts[row + x] = Math.max(
+          getColorDistance(pixels, row + x, median) - 2 * spread,
+          0,
+        );
       }
       start = end;
     }
@@ -84,6 +95,7 @@ export function extractInk(bitmap: Bitmap): Uint8Array {
   const seeds = fillBackground(bitmap, blockSize);
   const contrasts = measureContrast(bitmap, seeds, blockSize);
   eraseBoundaries(contrasts, bitmap, seeds, blockSize >> 1);
+  eraseSmallPhotos(contrasts, bitmap, seeds, blockSize);
   eraseRules(contrasts, bitmap, 4 * blockSize);
   return normalizeContrast(contrasts, bitmap, blockSize >> 1);
 }

@@ -12,6 +12,7 @@ import type { Rect } from '@/lib/schemas/draft';
 import type { RecognizedLine } from '@/lib/services/scanner';
 import { resampleRegion } from './canvas';
 import { extractInk } from './ink';
+import { fitWordsToGlyphs } from './wordBoxes';
 import { serveRequests } from './workerChannel';
 
 const TARGET_GLYPH_HEIGHT = 20;
@@ -99,5 +100,6 @@ serveRequests(async (image): Promise<RecognizedLine[]> => {
           bounds,
         ),
       })),
-    }));
+    }))
+    .map((line) => fitWordsToGlyphs(line, glyphs));
 });

@@ -2,7 +2,7 @@ import type { Rect, SuggestionType } from '@/lib/schemas/draft';
 import type { Detection } from './finding';
 import type { PersonFinding } from './names/personKeys';
 import { getTextBox } from './text/boxes';
-import { getSpanText, type TextSpan } from './text/spans';
+import { getSpanText, getSpanWords, type TextSpan } from './text/spans';
 
 const MASK = '••••';
 const UNSPACED_TYPES: SuggestionType[] = ['email', 'link', 'secret'];
@@ -19,7 +19,9 @@ function maskText(type: SuggestionType, text: string): string {
 
 /** Rounds the width up as far as the next word allows, to blur the name's length. */
 function getNameBox(span: TextSpan): Rect {
-  const box = getTextBox(span);
+  // Where the name ends inside "Anna's" is only an estimate, so the word is covered.
+  const { end } = getSpanWords(span).pop()!;
+  const box = getTextBox(end - span.end <= 2 ? { ...span, end } : span);
   const { words, right, capHeight } = span.line;
   const step = NAME_WIDTH_STEP * capHeight;
   const obstacle = words.find(({ start }) => start >= span.end) ?? right;

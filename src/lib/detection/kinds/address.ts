@@ -20,7 +20,7 @@ const LEADING_TYPE = joinAlternatives(String.raw`
   [Cc]alle, C/, Carrer, Carrera, Avenida, Avda\.?, Av\.?, Paseo, Plaza, Camino,
   Viale, Via, Piazza, Corso, Travessa, Pra[cçg]a, [Uu]l\., Ulica, Strada, Jalan, Jl\.`);
 const FUSED_TYPE = joinAlternatives(String.raw`
-  [Ss]tra(?:ss|ß|B|fl|f3)e, [Ss]tr\.?, [Ww]eg, [Pp]latz, [Aa]llee, [Gg]asse, damm,
+  [Ss]tra(?:ß|\w\w?)e, [Ss]tr\.?, [Ww]eg, [Pp]latz, [Aa]llee, [Gg]asse, damm,
   ufer, straat, laan, gracht, plein, kade, gatan, gata, v[äa]gen, gade, vej, veien, katu`);
 
 const CAPITALIZED_WORD = String.raw`[A-ZÀ-Þ][A-Za-zÀ-ž'’-]+`;
@@ -38,7 +38,8 @@ const STREET_PATTERNS = [
   String.raw`${HOUSE_NUMBER} (?:(?!the |a |of |on |min)[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane)\b`,
   String.raw`${HOUSE_NUMBER}(?: bis)?,? ${LEADING_TYPE}\s${STREET_NAME}(?: ${STREET_NAME}){0,2}`,
   String.raw`\b${LEADING_TYPE}(?:\s${STREET_NAME}){1,4},?\s${HOUSE_NUMBER}`,
-  String.raw`(?:${CAPITALIZED_WORD} )?${CAPITALIZED_WORD} ?${FUSED_TYPE} ${HOUSE_NUMBER}`,
+  String.raw`(?:\b[A-Z][a-z]+er? )?${CAPITALIZED_WORD} ?${FUSED_TYPE} ${HOUSE_NUMBER}`,
+  String.raw`\b${UNIT},\s${HOUSE_NUMBER} ${PLACE_NAME}`,
   String.raw`\bP\.? ?O\.? Box \d+`,
 ].map((source) => new RegExp(source, 'g'));
 const LOCALITY_PATTERN = new RegExp(
@@ -48,12 +49,13 @@ const LOCALITY_PATTERN = new RegExp(
 const REMAINDER_PATTERN = new RegExp(
   String.raw`^(?:\.?,? ?(?:${UNIT}|(?:${PLACE_NAME} )?${POSTCODE}(?: ${PLACE_NAME})?)|\.?, ?${PLACE_NAME}(?![\w'’]| [a-z]{2,} [a-z]))*`,
 );
+const LONE_POSTCODE_PATTERN = new RegExp(`^${POSTCODE}$`);
 const UNIT_OR_POSTCODE_PATTERN = new RegExp(`${UNIT}|${POSTCODE}`);
 
 const ADDRESS_FIELD = defineField(
   `(?<!(?:ip|ipv.|mac|mail|web|wallet|server) )address(?: line)?, street, adresse,
    (?:deliver|ship)(?:ing|ping)? to, direcci[oó]n`,
-  /(?=.*\b\d{1,5}[A-Za-z]?\b)(?=.*[A-Z][A-Za-z]{3})[^\n@:]+ [^\n@:]+(?=\n|$)/,
+  /(?!Address)(?=.*\b\d{1,5}[A-Za-z]?\b)(?=.*[A-Z][A-Za-z]{3})[^\n@:]+ [^\n@:]+(?=\n|$)/,
 );
 const POSTCODE_FIELD = defineField(
   'zip(?: code)?, post(?:al)? ?code',
@@ -70,8 +72,12 @@ function measureContinuation(line: TextLine, isSentenceOpen: boolean): number {
   if (postcodeEnd) return postcodeEnd[0].length;
   const length = Math.max(measureRemainder(`, ${line.text}`) - 2, 0);
   const text = line.text.slice(0, length);
+  const isTownAbovePostcode =
+    text === line.text &&
+    LONE_POSTCODE_PATTERN.test(getNextLine(line)?.text ?? '');
   const isAddressPart =
     isSentenceOpen ||
+    isTownAbovePostcode ||
     UNIT_OR_POSTCODE_PATTERN.test(text) ||
     text.split(', ').some(isPlace);
   const isPhoneStart = /^[ -]?\d/.test(line.text.slice(length));

@@ -1,6 +1,6 @@
 import { type Finding, isSpanInFinding } from '../finding';
 import { scoreCues } from '../names/cueEvidence';
-import { containsName, isDictionaryWord, isListed } from '../names/lexicon';
+import { containsName, isBrand, isDictionaryWord } from '../names/lexicon';
 import { normalizeHandle } from '../names/people';
 import { scorePosition } from '../names/positionEvidence';
 import { createPeerCounter } from '../text/columns';
@@ -9,6 +9,8 @@ import type { Page } from '../text/page';
 import { getNextLine } from '../text/paragraphs';
 import { findMatches, joinAlternatives } from '../text/patterns';
 import {
+  areListedTogether,
+  fillsLine,
   getSpanText,
   getTextAfter,
   isAtLineEnd,
@@ -20,7 +22,7 @@ const MIN_SCORE = 0.49;
 const MAX_COMMENT_LINES = 5;
 
 const WORD_PATTERN =
-  /(?<![^\s(])_*[A-Za-z][\w.-]{1,28}\w(?=[,:!?)]?(?:\s|$)|['’]s|\.(?:\s|$))/g;
+  /(?<![^\s(]|# )_*[A-Za-z][\w.-]{1,28}\w(?=[,:!?)]?(?:\s|$)|['’]s|\.(?:\s|$))/g;
 const FILE_OR_DOMAIN_PATTERN = new RegExp(
   `\\.${joinAlternatives(`
     com, org, net, edu, gov, app, dev, social, online, example, pdf, png, jpe?g, gif,
@@ -32,21 +34,27 @@ const FILE_OR_DOMAIN_PATTERN = new RegExp(
 /** How much `text` is spelled like a handle, and unlike a word. */
 function scoreShape(text: string): number {
   if (FILE_OR_DOMAIN_PATTERN.test(text) || !/[a-z]{2}/.test(text)) return -1;
-  if (isListed('brands', text.toLowerCase())) return -1;
+  if (isBrand(text)) return -1;
   if (/[_.]|[a-z]{3}\d|[a-z]\d+[a-z]{3}/i.test(text)) {
     if (text.length < 5) return 0;
     return containsName(text) && /^[a-z]/.test(text) ? 0.5 : 0.3;
   }
-  if (text.split('-').every(isDictionaryWord))
-    return /^[a-z]/.test(text) ? -0.1 : -1;
+  if (text.split('-').every(isDictionaryWord)) {
+    if (/^[A-Z]/.test(text)) return -1;
+    return text.includes('-') ? 0.09 : -0.1;
+  }
   if (/[a-z]{2}[A-Z][a-z]/.test(text)) return 0.2;
   // A capitalised word is left to the name rules.
   if (/^[A-Z]/.test(text)) return -1;
-  return text.length >= 5 ? 0.2 : 0;
+  if (text.length < 5) return 0;
+  return containsName(text) ? 0.35 : 0.2;
 }
 
 function isCommentFooter({ text }: TextLine): boolean {
-  return /\bReply\b|\d+ likes?\b/.test(text) && text.length < 45;
+  return (
+    /\bReply\b|^reply\b|\d+ (?:likes?|comments?)\b/.test(text) &&
+    text.length < 45
+  );
 }
 
 /** Whether new text starts after `span`, as it does after the author of a comment. */
@@ -74,26 +82,44 @@ function hasCommentFooter({ line }: TextSpan): boolean {
   return false;
 }
 
+/** Lists of accounts stack each one's handle and name. */
+function isPairedWithName(span: TextSpan, nameLines: TextLine[]): boolean {
+  const { line } = span;
+  return (
+    fillsLine(span) &&
+    nameLines.some(
+      (nameLine) =>
+        (nameLine === line.above || nameLine === line.below) &&
+        Math.abs(nameLine.baseline - line.baseline) < 3 * line.capHeight,
+    )
+  );
+}
+
 /** Usernames with no "@", in the text that `otherFindings` leave. */
 export function findBareUsernames(
   page: Page,
   otherFindings: Finding[],
 ): Finding[] {
+  const nameLines = otherFindings
+    .filter(({ type, spans }) => type === 'name' && fillsLine(spans[0]))
+    .map(({ spans }) => spans[0].line);
   const candidates = findMatches(page, WORD_PATTERN).flatMap(
     ({ text, spans: [span] }) => {
       const shapeScore = scoreShape(text);
       if (shapeScore < (isByline(span) ? -0.1 : 0.1)) return [];
       if (otherFindings.some((finding) => isSpanInFinding(span, finding)))
         return [];
-      const isAuthor =
-        (shapeScore >= 0.3 ? isAtLineStart(span) : isByline(span)) &&
-        hasCommentFooter(span);
+      const canBeByline =
+        shapeScore >= 0.3 ? isAtLineStart(span) : isByline(span);
+      const isAuthor = canBeByline && hasCommentFooter(span);
+      // A plain word counts only as the author at the head of a comment.
+      if (shapeScore < 0 && (!isAuthor || isAtLineEnd(span))) return [];
       const score =
         shapeScore +
         scoreCues(span) +
         scorePosition(span, page) +
-        (isAuthor ? 0.3 : 0);
-      return { key: text.toLowerCase(), span, score };
+        (isAuthor || isPairedWithName(span, nameLines) ? 0.3 : 0);
+      return { key: text.toLowerCase(), span, score, canBeByline };
     },
   );
 
@@ -110,9 +136,11 @@ export function findBareUsernames(
   );
   const countPeers = createPeerCounter(sureSpans.filter(isAtLineStart));
 
-  return candidates.flatMap(({ key, span, score }): Finding[] => {
-    const peerScore = isByline(span) && countPeers(span) >= 2 ? 0.3 : 0;
-    const total = score + peerScore + (sureKeys.has(key) ? 0.4 : 0);
+  return candidates.flatMap(({ key, span, score, canBeByline }): Finding[] => {
+    const hasPeers =
+      (canBeByline && countPeers(span) >= (score >= 0.3 ? 1 : 2)) ||
+      sureSpans.some((sure) => areListedTogether(sure, span));
+    const total = score + (hasPeers ? 0.3 : 0) + (sureKeys.has(key) ? 0.4 : 0);
     return total >= MIN_SCORE
       ? [
           {

@@ -45,7 +45,11 @@ export function findCards(page: Page): Finding[] {
     isLuhnNumber(text.replace(/\D/g, '')),
   );
   // One misread digit breaks the checksum, so a card's grouping is enough.
-  const groupedNumbers = numbers.filter(({ text }) => /\D|^[3-6]/.test(text));
+  const groupedNumbers = numbers.filter(
+    ({ text }) =>
+      /\D|^[3-6]/.test(text) &&
+      !/^(?:(?:19|20)\d\d\D?)+$|^(?:\d\d00\D?)+$/.test(text),
+  );
   return [
     ...createFindings('card', 0.99, validNumbers),
     ...createFindings('card', 0.85, [

@@ -6,10 +6,10 @@ import {
   joinAlternatives,
   type TextMatch,
 } from '../text/patterns';
-import { isAtLineEnd, isAtLineStart } from '../text/spans';
+import { fillsLine } from '../text/spans';
 
 const DIGITS_PATTERN =
-  /(?<![\w$€£¥₹#+/*•-]|[\d)][ .,:])(?:[A-Z]{1,2}-)?(?:\d{3}[ -]\d{3}|\d{4} \d{4}|\d{4,8}|\d(?: \d){3,7})(?![\w%°]|[ .,:/-]\d)/g;
+  /(?<![\w$€£¥₹#+/*•-]|[\d)][ .,:])(?:[A-Z]{1,2}-)?(?:\d{3}[ -]\d{3}|\d{4} \d{4}|\d{4,8}|\d(?: \d){3,7})(?![\w%°]|[.,:/-]\d| \d(?!\d?:))/g;
 const CUE_PATTERN = new RegExp(
   `\\b${joinAlternatives(`
     \\w*codes?, c[oó]digo, codice, kod, otp, pin, 2fa, one-time, two-factor,
@@ -25,7 +25,7 @@ const OTHER_LABEL_PATTERN = new RegExp(
 );
 const CODE_FIELD = defineField(
   'code, otp, passcode',
-  /(?=[A-Z-]*\d)[A-Z\d]{3,8}(?:-[A-Z\d]{3,6})*(?![\w:.]\w| \d)\b/,
+  /(?=[A-Z-]*\d)[A-Z\d]{3,12}(?:-[A-Z\d]{3,6})*(?![\w:.]\w| \d)\b/,
 );
 
 function hasCueNearby({ text, before, after }: TextMatch): boolean {
@@ -39,7 +39,7 @@ function hasCueNearby({ text, before, after }: TextMatch): boolean {
 }
 
 function isAloneOnLine({ text, spans: [span] }: TextMatch): boolean {
-  return text.length >= 6 && isAtLineStart(span) && isAtLineEnd(span);
+  return text.length >= 6 && fillsLine(span);
 }
 
 function hasNoOtherLabel(match: TextMatch): boolean {

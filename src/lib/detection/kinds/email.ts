@@ -10,7 +10,7 @@ const CANDIDATE_PATTERN =
   /(?<![^\s<>()[\]"'“‘=:,;|])(?:\w+[._+-]\n|[a-z\d]+\. (?=[a-z\d]+@))?[^\s@<>()[\]"'“‘=:,;|]+(?:'\w+)?(?:@|\s?@ ?(?=[\w-]+\.(?:com|org|net|edu)\b))[^\s@<>()[\]"'”,;:]*(?: ?\.? ?(?:com|org|net|edu)\b)?/g;
 const EMAIL_PATTERN = /^[^@]+@[^@]+\.[^@]{2,}$/;
 const MISREAD_EMAIL_PATTERN =
-  /\w{2}@(?:[a-z][\w-]*(?:\.{2,}|…)|[\w-]{3,} ?com|gmail|outlook)$/i;
+  /\w{2}@(?:(?:[a-z][\w-]*)?(?:\.{2,}|…)|[\w-]{3,} ?com|gmail|outlook)$/i;
 const NOT_EMAIL_PATTERN =
   /@[\^~v]?\d+(?:\.[\dx]+)+(?:-[\w.]+)?\W*$|@\dx\.|^git@/;
 const COMMON_ENDING_PATTERN = /\.(?:com|org|net|edu|gov|io|co\.\w\w)$/i;
@@ -32,7 +32,7 @@ function isEmail({ text, after }: TextMatch): boolean {
   const isShellPrompt = /^:[~/]/.test(after);
   return (
     (EMAIL_PATTERN.test(text) || MISREAD_EMAIL_PATTERN.test(text)) &&
-    /\w\s?@\s?\w/.test(text) &&
+    /\w\s?@\s?[\w.]/.test(text) &&
     !NOT_EMAIL_PATTERN.test(text) &&
     !isShellPrompt
   );

@@ -10,7 +10,7 @@ import { isRandomText, splitIdentifier } from '../text/randomness';
 import { extendWrappedValue, isOpaqueTail } from '../text/wrapping';
 
 const URL_PATTERN =
-  /(?<![\w@./-])(?:https?: ?\/\/\s?)?(?:[a-z\d][\w-]*\.\n?)+[a-z]{2,}(?::\d+)?[/?][^\s"<>]*/gi;
+  /(?<![\w@./-])(?:https?: ?\/\/\s?)?(?:(?:[a-z\d][\w-]*\.\n?)+[a-z]{2,}|\w{4,}com)(?::\d+)?\n?[/?][^\s"<>]*/gi;
 
 const PERSONAL_PATH_PATTERN = new RegExp(
   `/[@~]\\w|/${joinAlternatives(`
@@ -40,11 +40,9 @@ function isPersonalLink({ text }: TextMatch): boolean {
     PERSONAL_PATH_PATTERN.test(address) ||
     PERSONAL_QUERY_PATTERN.test(address) ||
     (segments.length === 1 && isHandle(segments[0])) ||
+    segments.slice(0, 2).some(containsName) ||
     segments.some(
-      (segment) =>
-        isRandomText(segment) ||
-        containsName(segment) ||
-        /^\d{9,}$/.test(segment),
+      (segment) => isRandomText(segment) || /^\d{9,}$/.test(segment),
     )
   );
 }

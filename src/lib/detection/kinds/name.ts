@@ -1,3 +1,4 @@
+import { getCenter } from '@/lib/geometry/rect';
 import { type Finding, isSpanInFinding } from '../finding';
 import { findNameCandidates, type NameCandidate } from '../names/candidates';
 import { isMidSentence, scoreCues } from '../names/cueEvidence';
@@ -12,10 +13,13 @@ import {
   type Token,
   tokenizeLine,
 } from '../names/tokens';
+import { isMostlyInside } from '../regions';
 import { createPeerCounter } from '../text/columns';
 import type { Page } from '../text/page';
 import { getNextLine } from '../text/paragraphs';
 import {
+  areListedTogether,
+  fillsLine,
   getSpanText,
   getTextAfter,
   isAtLineEnd,
@@ -39,6 +43,11 @@ function isOtherLanguage(tokens: Token[]): boolean {
   return (
     words.length >= 5 && words.filter(isNameLike).length > 0.5 * words.length
   );
+}
+
+/** Engines read short words into the texture of photos. */
+function isPhotoNoise({ line }: NameCandidate, { pictures }: Page): boolean {
+  return !/[a-z]{5}/i.test(line.text) && isMostlyInside(line.rect, pictures);
 }
 
 function scoreCandidates(
@@ -72,6 +81,7 @@ function scoreCandidates(
       !tokens.some(({ key }) => isListed('popularNames', key))
     )
       score -= 0.25;
+    if (isPhotoNoise(candidate, page)) score -= 0.3;
     return { ...candidate, score };
   });
 }
@@ -83,21 +93,12 @@ function isRowTitle(span: TextSpan): boolean {
   );
 }
 
-function areListedTogether(a: TextSpan, b: TextSpan): boolean {
-  if (a.line !== b.line) return false;
-  const gap = a.line.text.slice(
-    Math.min(a.end, b.end),
-    Math.max(a.start, b.start),
-  );
-  return /^(?:[,;] ?|,? (?:and|&|or) )$/.test(gap);
-}
-
 /** Raises the candidates that repeat a sure name, or share its list or column. */
 function addPeerEvidence(
   candidates: ScoredCandidate[],
   knownWords: string[],
 ): ScoredCandidate[] {
-  const sureNames = candidates.filter(({ score }) => score >= MIN_SCORE + 0.1);
+  const sureNames = candidates.filter(({ score }) => score >= MIN_SCORE);
   const nameWords = [
     ...new Set([
       ...knownWords,
@@ -132,13 +133,20 @@ function findWrappedPart(name: NameCandidate): TextSpan[] {
   const { key } = name.tokens[name.tokens.length - 1];
   const isRestOfWord =
     next.letterCase === 'lower' && isListed('surnames', key + next.key);
+  // Under an avatar, a name is centred on two lines.
+  const isCaption =
+    fillsLine(name) &&
+    fillsLine(next) &&
+    !getNextLine(nextLine) &&
+    Math.abs(getCenter(name.line.rect).x - getCenter(nextLine.rect).x) <
+      name.line.capHeight / 4;
   const isSurname =
     name.tokens.length === 1 &&
     next.letterCase === 'title' &&
     !areSimilarWords(next.key, key) &&
     (isNameLike(next) || isListed('surnames', next.key)) &&
     !hasClass(next, 'stopWord') &&
-    (isMidSentence(name) || next.end === nextLine.text.length);
+    (isMidSentence(name) || isCaption);
   return isRestOfWord || isSurname ? [next] : [];
 }
 

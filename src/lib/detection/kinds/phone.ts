@@ -33,7 +33,7 @@ const OTHER_NUMBER_PATTERNS = {
   ipAddress: /^\d{1,3}(?:\.\d{1,3}){3}$/,
   thousands: /^[1-9]\d?(?:[ .]\d{3}){2}$/,
   scale: /^(?:[1-9]?\d )+\d+$|(?:\b\d ){3}/,
-  filler: /^[0 ]+$/,
+  round: /^[0 ]+$|^\d{1,4}0{5,}$/,
 };
 
 const PHONE_LABEL_PATTERN =

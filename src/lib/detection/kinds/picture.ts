@@ -7,6 +7,15 @@ import { padRect } from '../text/boxes';
 import type { Page } from '../text/page';
 import { isAtLineStart } from '../text/spans';
 
+/** Whether two pictures are the same size and in one row or column. */
+function areSiblings(a: Rect, b: Rect): boolean {
+  const tolerance = 0.1 * a.w;
+  return (
+    Math.max(Math.abs(a.w - b.w), Math.abs(a.h - b.h)) <= tolerance &&
+    Math.min(Math.abs(a.x - b.x), Math.abs(a.y - b.y)) <= tolerance
+  );
+}
+
 /** Faces, codes, and the photos beside the names and handles in `findings`. */
 export function detectPictures(
   page: Page,
@@ -20,6 +29,10 @@ export function detectPictures(
     const avatar = findAdjacentAvatar(spans[0], [...faces, ...photos]);
     if (avatar && !owners.has(avatar)) owners.set(avatar, personKey);
   }
+  const portraits = [...faces, ...owners.keys()];
+  const avatars = photos.filter((photo) =>
+    portraits.some((portrait) => areSiblings(portrait, photo)),
+  );
   const describeRegion = (
     type: Detection['type'],
     confidence: number,
@@ -34,9 +47,9 @@ export function detectPictures(
   return [
     // A face's box is its head or avatar, which holds the padding already.
     ...faces.map((face) => describeRegion('face', 0.91, face)),
-    ...photos
-      .filter((photo) => owners.has(photo))
-      .map((photo) => describeRegion('avatar', 0.6, photo)),
+    ...avatars.map((avatar) =>
+      describeRegion('avatar', owners.has(avatar) ? 0.6 : 0.45, avatar),
+    ),
     ...codes.map((code) => describeRegion('qr', 0.93, padRect(code))),
   ];
 }

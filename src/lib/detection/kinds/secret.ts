@@ -12,15 +12,21 @@ const VENDOR_KEY_PATTERN =
 const URL_PASSWORD_PATTERN = /:\/\/[^\s:/@]*:([^\s/]+)(?=@)/g;
 const PRODUCT_KEY_PATTERN =
   /\b(?=\S*\d[A-Z])[A-Z\d]{4,6}(?:-\n?[A-Z\d]{4,6}){3,}\b/g;
-const LONG_TOKEN_PATTERN = /(?<![\w+/@-])\w[\w+/@-]{19,}(?:\.[\w-]{8,})*=*/g;
+const LONG_TOKEN_PATTERN =
+  /(?<![\w+/@-])(?:[\w-]+[-_]\s)?\w[\w+/@-]{19,}(?:\.[\w-]{8,})*=*/g;
+// Upper and lower case, a digit and a symbol: what sign-up forms demand.
+const STRONG_PASSWORD_PATTERN =
+  /(?<!\S)(?=\S*[a-z]{2})(?=\S*[A-Z])(?=\S*\d)(?=\w+[!#$%&*^](?!!))[\w!#$%&*^]{9,}(?!\S)/g;
 const DIGEST_LABEL_PATTERN =
   /\b(?:commit|sha\d*|md5|digest|checksum|hash|revision|build|tracking(?: number)?)\W*$/i;
 
 const PASSWORD_FIELD = defineField(
   `pass(?:word|wd|phrase|wort)?, pwd?, psk, contrase[nñ]a, mot de passe, senha,
-   secret, token, (?:api)?key, bearer`,
+   secret, bearer, (?:api|access|secret|private|shared|security|network|licen[cs]e)[ _-]?key`,
   /[^\s"'“”`]{5,}/,
 );
+// These two words have other meanings, so their value must be long.
+const KEY_FIELD = defineField('key, token', /[^\s"'“”`]{12,}/);
 // Engines read "CVV" as "cw".
 const PIN_FIELD = defineField(
   'c(?:vv|vc|v?wv?)2?, csc, pin, puk',
@@ -41,7 +47,8 @@ function isPassword({ text, before, after }: TextMatch): boolean {
   ) {
     return false;
   }
-  if (/@.+\.[a-z]{2,}$/.test(value)) return false;
+  if (/@.+\.[a-z]{2,}$|^(?:string|false|undefined|required)$/i.test(value))
+    return false;
   if (/\d/.test(value) || isRandomText(value)) return value.length >= 6;
   const isAssigned =
     /(?:pass\w*|pwd?|secret)["']?(?: is| ?[:=])\s?["']?$/i.test(before);
@@ -86,6 +93,7 @@ export function findSecrets(page: Page): Finding[] {
   const keys = [
     ...findMatches(page, VENDOR_KEY_PATTERN),
     ...findFieldValues(page, PASSWORD_FIELD).filter(isPassword),
+    ...findFieldValues(page, KEY_FIELD).filter(isPassword),
   ];
   const randomTokens = findMatches(page, LONG_TOKEN_PATTERN).filter(
     (match) =>
@@ -103,6 +111,7 @@ export function findSecrets(page: Page): Finding[] {
     ...createFindings('secret', 0.82, [
       ...randomTokens.map(extendKey),
       ...findMatches(page, PRODUCT_KEY_PATTERN),
+      ...findMatches(page, STRONG_PASSWORD_PATTERN),
     ]),
   ];
 }

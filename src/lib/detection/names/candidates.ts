@@ -1,4 +1,6 @@
-import type { TextSpan } from '../text/spans';
+import { isCalendarWord } from '../text/dates';
+import { fillsLine, type TextSpan } from '../text/spans';
+import { isDictionaryWord, isListed, isPlace } from './lexicon';
 import { hasClass, isNameLike, type Token } from './tokens';
 import { NAME_PARTICLES } from './vocabulary';
 
@@ -20,6 +22,15 @@ function getGapText(left: Token, right: Token): string {
 function areAdjacent(left: Token, right: Token): boolean {
   const gap = getGapText(left, right);
   if (hasClass(left, 'initial')) return /^\.? ?$/.test(gap);
+  // Directories print "Surname, Given".
+  if (gap === ', ') {
+    return (
+      fillsLine({ ...left, end: right.end }) &&
+      !isListed('popularNames', left.key) &&
+      hasClass(right, 'givenName', 'ambiguous') &&
+      !isPlace(right.key)
+    );
+  }
   // Tickets print SURNAME/GIVEN.
   return (
     gap === ' ' ||
@@ -69,13 +80,26 @@ function canStartName(token: Token, next: Token | undefined): boolean {
     next?.letterCase !== 'upper'
   )
     return false;
+  // A rare word that opens a sentence is no part of the name after it.
+  if (
+    hasClass(token, 'possibleSurname') &&
+    token.start === 0 &&
+    token.key.length > 2 &&
+    !isListed('givenNames', token.key)
+  ) {
+    return !(
+      next &&
+      isListed('popularNames', next.key) &&
+      isDictionaryWord(token.key)
+    );
+  }
   return !hasClass(token, 'word', 'stopWord');
 }
 
 function canContinueName(
   name: Token[],
   token: Token,
-  isLastOfPhrase: boolean,
+  next: Token | undefined,
 ): boolean {
   if (hasClass(token, 'initial')) return token.text !== 'I';
   if (isParticle(token)) return true;
@@ -86,7 +110,10 @@ function canContinueName(
   // Any word can be a surname, but only a first name vouches for it.
   if (hasClass(token, 'word')) {
     return (
-      isLastOfPhrase && name.length === 1 && hasClass(previous, 'givenName')
+      name.length === 1 &&
+      hasClass(previous, 'givenName', 'ambiguous') &&
+      (!next || isNameLike(next)) &&
+      !isCalendarWord(token.key)
     );
   }
   return !hasClass(token, 'stopWord');
@@ -123,18 +150,24 @@ function splitPhrase(phrase: Token[]): NameCandidate[] {
     let to = from + 1;
     while (
       to < phrase.length &&
-      canContinueName(
-        phrase.slice(from, to),
-        phrase[to],
-        to === phrase.length - 1,
-      )
+      canContinueName(phrase.slice(from, to), phrase[to], phrase[to + 1])
     )
       to++;
     while (to > from + 1 && phrase[to - 1].letterCase === 'lower') to--;
     candidates.push(createCandidate(phrase, from, to));
     from = to - 1;
   }
-  return candidates;
+  // A display name can be any words at all; only its position can show it.
+  const couldBeDisplayName =
+    phrase.length === 2 &&
+    phrase.every(
+      (token) => token.letterCase === 'title' && !hasClass(token, 'stopWord'),
+    );
+  return couldBeDisplayName &&
+    hasClass(phrase[0], 'word') &&
+    phrase[0].start === 0
+    ? [...candidates, createCandidate(phrase, 0, 2)]
+    : candidates;
 }
 
 /** The possible names among the `tokens` of one line. */

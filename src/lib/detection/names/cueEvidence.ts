@@ -38,7 +38,7 @@ const PREFIX_CUES: [RegExp, number][] = [
       (?:from|to)(?=:), with, tell, told, ask, asked, call, called, text, ping, message,
       meet, met, invited?, added, copy, paid, pay, saw, remind, contact, ran\\sinto,
       i['’]m, i\\sam, it['’]s, this\\sis, friend, brother, sister, son, daughter, wife,
-      husband, colleague, boss, driver, coach`),
+      husband, colleague, proud\\sof, kudos\\sto, boss, driver, coach`),
     0.25,
   ],
   [
@@ -58,9 +58,14 @@ const SUFFIX_CUES: [RegExp, number][] = [
       followed, started, accepted, approved, requested, assigned, opened, merged,
       committed, edited, changed, paid, owes, called, asked, told, wants, thinks,
       knows?, tagged, is\\s(?:typing|out|off|away|on|here|arriving|coming),
-      and\\s(?:I|\\d+\\sothers?)`),
+      and\\s(?:[I|]\\s\\w+|\\d+\\sothers?)`),
     0.3,
   ],
+  [
+    /^['’]s (?:i?phone|ipad|i?mac|airpods|pixel|galaxy|laptop|pc\b|birthday)/i,
+    0.35,
+  ],
+  [/^, [2-7]\d$/, 0.3],
   [/^['’]s\b|^,? (?:can|could|do|did|are|will|have) you\b/, 0.2],
 ];
 

@@ -1,6 +1,6 @@
 import { foldText } from '../text/folding';
 import packedLists from './data/wordLists.json';
-import { INTERFACE_WORDS, STOP_WORDS } from './vocabulary';
+import { EXTRA_BRANDS, INTERFACE_WORDS, STOP_WORDS } from './vocabulary';
 
 type ListName = keyof typeof packedLists;
 
@@ -20,6 +20,7 @@ export type WordClass =
 const INFLECTION_PATTERN = /(?:s|ed|ings?|ly)$/;
 const DERIVED_WORD_PATTERN =
   /(?:tion|sion|ment|ness|[ai]ble|i[sz]ed?|i[sz]er|less|ology|ity|ify|ical|ous|ics?|ism|ware)s?$|^(?:un|re|pre|auto|multi|sub)\w+(?:ed|ing)$/;
+const MIN_EMBEDDED_NAME_LENGTH = 4;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
 const loadedLists: Partial<Record<ListName, Set<string>>> = {};
@@ -62,6 +63,11 @@ export function isDictionaryWord(word: string): boolean {
   return isCommonWord(word) || isRareKey(foldText(word));
 }
 
+export function isBrand(text: string): boolean {
+  const key = foldText(text);
+  return EXTRA_BRANDS.has(key) || isListed('brands', key);
+}
+
 export function isPlace(text: string): boolean {
   return /^(?:USA?|UK|UAE)$/.test(text) || isListed('places', foldText(text));
 }
@@ -86,12 +92,29 @@ export function classifyWord(key: string): WordClass {
     : 'unknown';
 }
 
-/** Whether an identifier such as "anna_k92" has a listed name as one of its parts. */
+function isNameKey(key: string): boolean {
+  return ['givenName', 'surname'].includes(classifyWord(key));
+}
+
+function startsOrEndsWithName(key: string): boolean {
+  for (let length = MIN_EMBEDDED_NAME_LENGTH; length < key.length; length++) {
+    const isPopular = [key.slice(0, length), key.slice(-length)].some(
+      (part) => isListed('popularNames', part) && !isCommonKey(part),
+    );
+    if (isPopular) return true;
+  }
+  return key.length > 6 && isListed('surnames', key.slice(1));
+}
+
+/** Whether an identifier such as "anna_k92" or "jsmithson" holds a listed name. */
 export function containsName(identifier: string): boolean {
   return foldText(identifier)
     .split(/[^a-z]+/)
+    .filter((key) => key.length >= MIN_EMBEDDED_NAME_LENGTH)
     .some(
       (key) =>
-        key.length >= 4 && ['givenName', 'surname'].includes(classifyWord(key)),
+        isNameKey(key) ||
+        (!isDictionaryWord(key) &&
+          startsOrEndsWithName(key.replace(/^(?:the|real)/, ''))),
     );
 }

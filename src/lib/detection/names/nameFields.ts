@@ -3,8 +3,9 @@ import type { Page } from '../text/page';
 import { doSpansOverlap, isAtLineEnd, type TextSpan } from '../text/spans';
 
 const NAME_FIELD = defineField(
-  `(?<!\\w )name, (?:full|first|last|given|family|middle|display|legal|your|contact|account) name,
-   surname, name on (?:card|account), (?:account |card ?|policy ?)holder,
+  `name on (?:card|account), (?<!\\w )name,
+   (?:full|first|last|given|family|middle|display|legal|your|contact|account) name,
+   surname, ^(?:first|last)$, \\w+ed by, member, requester, courier, nombre, nome?, (?:account |card ?|policy ?)holder,
    (?:passenger|patient|guest|customer|recipient|beneficiary|employee|student)(?: name)?,
    sender, payee, payer, owner, author, assignee, reporter, reviewers?, organi[sz]er,
    host, driver, doctor, manager, tenant, travell?er, partner, spouse, mother, father,

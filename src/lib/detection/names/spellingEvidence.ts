@@ -2,27 +2,28 @@ import { isCalendarWord } from '../text/dates';
 import { foldText } from '../text/folding';
 import { getSpanText, getTextAfter, getTextBefore } from '../text/spans';
 import type { NameCandidate } from './candidates';
-import { isListed } from './lexicon';
+import { isBrand, isCommonWord, isListed, isPlace } from './lexicon';
 import { hasClass, isNameLike, type Token } from './tokens';
 import { NON_PERSON_SUFFIXES, PLACE_PREFIXES } from './vocabulary';
 
 const SINGLE_WORD_SCORES: Partial<Record<Token['wordClass'], number>> = {
-  givenName: 0.5,
+  givenName: 0.4,
   surname: 0.35,
   unknown: 0.25,
   ambiguous: 0.25,
-  possibleSurname: 0.05,
+  possibleSurname: 0.03,
 };
 
 function scoreSingleWord({ key, wordClass, letterCase }: Token): number {
-  const isPopular = wordClass === 'givenName' && isListed('popularNames', key);
-  const score = isPopular ? 0.6 : (SINGLE_WORD_SCORES[wordClass] ?? -1);
+  let score = SINGLE_WORD_SCORES[wordClass] ?? -1;
+  if (wordClass === 'givenName' && isListed('popularNames', key)) score += 0.2;
+  if (wordClass === 'ambiguous' && isListed('classicNames', key)) score += 0.15;
   // Icons and photos are misread as short words, and acronyms are short too.
   if (key.length <= 2) return score - (letterCase === 'title' ? 0.35 : 1);
   if (letterCase === 'upper') return score - (key.length <= 4 ? 0.4 : 0.15);
-  return key.length === 3 && !isListed('popularNames', key)
-    ? score - 0.15
-    : score;
+  const isDoubtful =
+    key.length === 3 && !isListed('popularNames', key) && !isCommonWord(key);
+  return isDoubtful ? score - 0.15 : score;
 }
 
 function scoreFullName(tokens: Token[]): number {
@@ -39,6 +40,7 @@ function scoreFullName(tokens: Token[]): number {
   const hasListedName = words.some(
     (token) => token.key.length >= 3 && hasClass(token, 'givenName', 'surname'),
   );
+  if (hasClass(first, 'word')) return isNameLike(rest[0]) ? 0 : -0.2;
   if (hasClass(first, 'givenName')) {
     if (rest.some(isNameLike)) return hasListedName ? 0.85 : 0.55;
     return (
@@ -48,6 +50,7 @@ function scoreFullName(tokens: Token[]): number {
   }
   if (hasClass(first, 'ambiguous')) {
     if (rest.some(isNameLike)) return 0.7;
+    if (hasClass(rest[0], 'word')) return 0.1;
     return rest.every(({ key }) => isListed('surnames', key)) ? 0.45 : 0.3;
   }
   if (words.filter(isNameLike).length >= 2) return hasListedName ? 0.7 : 0.5;
@@ -96,21 +99,34 @@ function isInsideTitle({
   );
 }
 
+/** Places and brands share their names with people, some more often than others. */
+function getNamesakePenalty(candidate: NameCandidate): number {
+  const key = foldText(getSpanText(candidate));
+  if (isPlace(key) || isBrand(key)) {
+    if (isListed('popularNames', key)) return 0.2;
+    return isListed('givenNames', key) || isListed('surnames', key) ? 0.3 : 0.7;
+  }
+  const [first, ...rest] = candidate.tokens;
+  if (
+    candidate.tokens.some(
+      (token) => hasClass(token, 'unknown') && isBrand(token.key),
+    )
+  )
+    return 0.5;
+  const hasSurname = rest.some((token) =>
+    hasClass(token, 'surname', 'givenName'),
+  );
+  return !hasSurname && (isPlace(first.key) || isBrand(first.key)) ? 0.2 : 0;
+}
+
 /** How much the words of `candidate` look like a name, from -1 to 1. */
 export function scoreSpelling(candidate: NameCandidate): number {
   if (isDate(candidate)) return -1;
   const { tokens } = candidate;
-  const key = foldText(getSpanText(candidate));
   let score =
     tokens.length === 1 ? scoreSingleWord(tokens[0]) : scoreFullName(tokens);
   if (tokens[0].letterCase === 'lower') score -= 0.3;
   if (isNonPerson(candidate)) score -= 0.6;
   else if (isInsideTitle(candidate)) score -= 0.2;
-  if (isListed('places', key) || isListed('brands', key)) {
-    if (isListed('popularNames', key)) score -= 0.2;
-    else
-      score -=
-        isListed('givenNames', key) || isListed('surnames', key) ? 0.3 : 0.7;
-  }
-  return score;
+  return score - getNamesakePenalty(candidate);
 }

@@ -2,7 +2,12 @@ import { isCalendarWord } from '../text/dates';
 import { foldText } from '../text/folding';
 import type { TextLine } from '../text/layout';
 import type { TextSpan } from '../text/spans';
-import { classifyWord, type WordClass } from './lexicon';
+import {
+  classifyWord,
+  isDictionaryWord,
+  isListed,
+  type WordClass,
+} from './lexicon';
 
 /** One word of a line, without its punctuation or possessive ending. */
 export interface Token extends TextSpan {
@@ -24,8 +29,7 @@ const CLASS_PRIORITY: WordClass[] = [
   'possibleSurname',
 ];
 
-/** A hyphenated name is as good as its best part, unless another is a plain word. */
-function classifyParts(text: string): Token['wordClass'] {
+function classifyToken(text: string): Token['wordClass'] {
   if (text.length === 1)
     return text === text.toLowerCase() ? 'stopWord' : 'initial';
   if (/['’](?:t|m|re|ve)$/.test(text)) return 'stopWord';
@@ -41,12 +45,30 @@ function classifyParts(text: string): Token['wordClass'] {
   )
     return 'word';
   if (/^(?:[od]'|mc)\w{3}/.test(key)) return 'surname';
+  const wordClass = key.includes('-')
+    ? classifyHyphenated(text, key)
+    : classifyWord(key);
+  // With its accents, it is not the English word that it folds to.
+  return wordClass === 'word' && /[À-ɏ]/.test(text) ? 'unknown' : wordClass;
+}
+
+/** A hyphenated name is as good as its best part, unless it reads as a phrase. */
+function classifyHyphenated(text: string, key: string): WordClass {
+  if (classifyWord(key.replace(/-/g, '')) === 'word') return 'word';
   const classes = key.split('-').map(classifyWord);
-  if (classes.length === 1) return classes[0];
   const best =
     CLASS_PRIORITY.find((wordClass) => classes.includes(wordClass)) ?? 'word';
-  return classes.includes('word') ||
-    (classes.includes('stopWord') && best !== 'givenName')
+  const hasWordTail = text
+    .split('-')
+    .slice(1)
+    .some((part) => /^[a-z]{4,}$/.test(part) && isDictionaryWord(part));
+  if (hasWordTail) return 'word';
+  if (best === 'givenName' || best === 'surname') return best;
+  if (
+    !key.split('-').every((part) => part.length === 1 || isDictionaryWord(part))
+  )
+    return 'unknown';
+  return classes.includes('word') || classes.includes('stopWord')
     ? 'word'
     : best;
 }
@@ -59,6 +81,15 @@ function getLetterCase(text: string): Token['letterCase'] {
     : 'lower';
 }
 
+/** Engines read a sans-serif "I" as "l". Few non-words start with a real "l". */
+function restoreCapitalI(text: string): string {
+  const isMisread =
+    /^l[a-zà-ž]{2,9}$/.test(text) &&
+    !isDictionaryWord(text) &&
+    !isListed('givenNames', text);
+  return isMisread ? `I${text.slice(1)}` : text;
+}
+
 /** The words of `line`, except those inside an identifier, path or file name. */
 export function tokenizeLine(line: TextLine): Token[] {
   const tokens: Token[] = [];
@@ -68,20 +99,23 @@ export function tokenizeLine(line: TextLine): Token[] {
     const end = start + match[0].length;
     if (/[\d_@#\\=]/.test(line.text.charAt(start - 1))) continue;
     if (
+      /^[a-z]\.[a-z]$/.test(line.text.slice(Math.max(start - 2, 0), start + 1))
+    )
+      continue;
+    if (
       /^(?:[_@=]|\d(?!\d?:)|\.[a-z]|\(\S?\))/.test(
         line.text.slice(end, end + 3),
       )
     )
       continue;
-    // No word starts with "l" and such a consonant: it is a sans-serif "I".
-    const text = match[0].replace(/^l(?=[bdfgkmnrstvz][a-z]|l[^aeo])/, 'I');
+    const text = restoreCapitalI(match[0]);
     tokens.push({
       line,
       start,
       end,
       text,
       key: foldText(text),
-      wordClass: classifyParts(text),
+      wordClass: classifyToken(text),
       letterCase: getLetterCase(text),
     });
   }

@@ -22,7 +22,8 @@ export const STOP_WORDS = createWordSet(`
   ms my new no not now of oh ok on one only or our out please pm prof re reply
   search see sent she so tell thank thanks that the their them then there these
   they this to today too up us was we welcome were what when where which who why
-  with would yes yesterday you your`);
+  with would yes yesterday you your
+  address attn bye cheers congrats hallo hiya hola iban name`);
 
 export const NAME_PARTICLES = createWordSet(`
   af al ben bin bint binti da dal das de degli del della den der di do dos du e el
@@ -39,7 +40,13 @@ export const NON_PERSON_SUFFIXES = createWordSet(`
   market media mini mobile motors museum music network news office palace park pay
   pharmacy pizza plan plaza plus press pro radio restaurant river road room school
   services shop shopping square st stadium station store street studio studios
-  support systems team theater theatre tower travel ultra university valley`);
+  support systems team theater theatre tower town travel ultra university valley`);
+
+/** Household names that the generated brand list lacks. */
+export const EXTRA_BRANDS = createWordSet(`
+  adobe alexa amazon amex canva chatgpt chrome cortana costco disney gnome hulu
+  kindle linkedin microsoft nintendo onedrive openai oracle outlook photoshop
+  powerpoint salesforce siri skype slack twitter walgreens walmart xbox yahoo`);
 
 export const PLACE_PREFIXES = createWordSet(`
   cafe cape east fort hotel lake las los mount mt new north port saint san santa

@@ -87,9 +87,10 @@ function classifyRegion(bitmap: Bitmap, rect: Rect): CodeRegion[] {
     rows.transitionCounts[1] >= 5 &&
     columns.transitionCounts[median] >= 7 &&
     rows.midtoneRatio <= 0.18;
+  // Bars are much closer together, for their height, than the stems of letters.
   const isBarcode =
-    rows.transitionCounts[3] >= 24 && columns.transitionCounts[median + 4] <= 1;
-  const isCertain = isBalanced(rows, 0.14) && (isMatrix || isBarcode);
+    rows.transitionCounts[3] >= Math.max(24, (7 * rect.w) / rect.h);
+  const isCertain = isBalanced(rows, 0.16) && (isMatrix || isBarcode);
   const mayBeQrCode =
     getElongation(rect) <= 1.4 &&
     isBalanced(rows, 0.3) &&

@@ -1,11 +1,12 @@
 import { getArea, getCoveredRatio } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { getElongation, removeNestedRects } from '../regions';
+import { getElongation } from '../regions';
 import type { Bitmap } from './bitmap';
 import { findComponents } from './components';
 import { isPhotoLike, isShaded } from './photoTest';
 
 const CELL_SIZE = 4;
+const MIN_FAINT_GRADIENT = 4;
 
 function findShadedRegions(bitmap: Bitmap, gradients: Uint8Array): Rect[] {
   'worklet';
@@ -32,6 +33,52 @@ function findShadedRegions(bitmap: Bitmap, gradients: Uint8Array): Rect[] {
   );
 }
 
+function isSquare(rect: Rect): boolean {
+  'worklet';
+  return getElongation(rect) <= 1.08;
+}
+
+/** A small square on a far larger picture is an avatar on a wallpaper. */
+function isFragmentOf(rect: Rect, picture: Rect): boolean {
+  'worklet';
+  const isOverlay =
+    getElongation(rect) <= 1.25 && getArea(picture) > 16 * getArea(rect);
+  return getCoveredRatio(rect, picture) > 0.5 && !isOverlay;
+}
+
+function removeFragments(rects: Rect[]): Rect[] {
+  'worklet';
+  return [...rects]
+    .sort((a, b) => getArea(b) - getArea(a))
+    .filter(
+      (rect, index, sorted) =>
+        !sorted.slice(0, index).some((larger) => isFragmentOf(rect, larger)),
+    );
+}
+
+/** Grows a head on a pale backdrop to the faint outline of its avatar. */
+function completeAvatars(
+  pictures: Rect[],
+  bitmap: Bitmap,
+  gradients: Uint8Array,
+): Rect[] {
+  'worklet';
+  if (pictures.every(isSquare)) return pictures;
+  const frames = findComponents(gradients, bitmap, MIN_FAINT_GRADIENT).filter(
+    isSquare,
+  );
+  const findFrame = (picture: Rect): Rect | undefined =>
+    frames.find(
+      (frame) =>
+        frame.h <= 2.5 * picture.h && getCoveredRatio(picture, frame) === 1,
+    );
+  return removeFragments(
+    pictures.map((picture) =>
+      isSquare(picture) ? picture : (findFrame(picture) ?? picture),
+    ),
+  );
+}
+
 /**
  * Photo-like regions with sides of at least `minSide`. An outline gives an
  * avatar's exact bounds; shading finds photos whose outline is broken.
@@ -44,7 +91,7 @@ export function findPictureRegions(
 ): Rect[] {
   'worklet';
   const selectPictures = (rects: Rect[], maxElongation: number): Rect[] =>
-    removeNestedRects(
+    removeFragments(
       rects.filter(
         (rect) =>
           Math.min(rect.w, rect.h) >= minSide &&
@@ -52,13 +99,13 @@ export function findPictureRegions(
           isPhotoLike(bitmap, gradients, rect),
       ),
     );
-  const outlined = selectPictures(outlines, 2);
-  const shaded = selectPictures(findShadedRegions(bitmap, gradients), 6);
-  const isOutlined = (rect: Rect): boolean =>
-    outlined.some(
-      (outline) =>
-        getCoveredRatio(rect, outline) > 0.5 &&
-        getArea(outline) < 25 * getArea(rect),
-    );
-  return [...outlined, ...shaded.filter((rect) => !isOutlined(rect))];
+  const outlined = completeAvatars(
+    selectPictures(outlines, 2),
+    bitmap,
+    gradients,
+  );
+  const shaded = selectPictures(findShadedRegions(bitmap, gradients), 6).filter(
+    (rect) => !outlined.some((outline) => isFragmentOf(rect, outline)),
+  );
+  return [...outlined, ...shaded];
 }

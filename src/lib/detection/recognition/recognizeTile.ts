@@ -5,7 +5,8 @@ import type { BackgroundRunner } from '@/lib/services/device';
 import type { Recognition, RecognitionEngine } from '@/lib/services/scanner';
 import type { FileStore } from '@/lib/services/storage';
 import { analyzeImage } from '../pixels/analyzeImage';
-import { locateFace } from '../pixels/faceSheets';
+import { isAvatarShaped, locateFace } from '../pixels/faceSheets';
+import { isMostlyInside } from '../regions';
 import { locateQrCode } from './qrDecoder';
 
 export interface ScannerDependencies {
@@ -16,6 +17,7 @@ export interface ScannerDependencies {
 }
 
 export const ENGINE_TIMEOUT_MS = 60_000;
+const MIN_WORD_LENGTH_ON_PICTURE = 4;
 
 async function detectFacesInPng(
   { engine, cacheFiles }: ScannerDependencies,
@@ -51,6 +53,20 @@ async function recognizeRegions(
   return { pictures, faces, codes: [...codes, ...decodedCodes] };
 }
 
+/** Engines read scraps of text into photos and codes, which would intercept taps. */
+function removeNoiseLines(recognition: Recognition): Recognition {
+  const { pictures, faces, codes } = recognition;
+  const regions = [...pictures.filter(isAvatarShaped), ...faces, ...codes];
+  const lines = recognition.lines.filter(({ words }) =>
+    words.some(
+      ({ text, rect }) =>
+        text.length >= MIN_WORD_LENGTH_ON_PICTURE ||
+        !isMostlyInside(rect, regions),
+    ),
+  );
+  return { ...recognition, lines };
+}
+
 /** Recognises text and regions side by side, in the pixels of `tile`. */
 export async function recognizeTile(
   dependencies: ScannerDependencies,
@@ -65,5 +81,10 @@ export async function recognizeTile(
   // Waits for both even if one fails, so that no temporary file outlives a scan.
   await Promise.allSettled([lines, regions]);
   const { w: width, h: height } = tile.rect;
-  return { width, height, lines: await lines, ...(await regions) };
+  return removeNoiseLines({
+    width,
+    height,
+    lines: await lines,
+    ...(await regions),
+  });
 }

@@ -17,6 +17,11 @@ const LEADING_TIMESTAMP_PATTERN = new RegExp(
   'i',
 );
 
+const LONE_TIMESTAMP_PATTERN = new RegExp(
+  `^.{0,10}\\b${TIMESTAMP}\\b.{0,8}$`,
+  'i',
+);
+
 export function isCalendarWord(word: string): boolean {
   return CALENDAR_WORD_PATTERN.test(word);
 }
@@ -24,4 +29,9 @@ export function isCalendarWord(word: string): boolean {
 /** Whether `text` opens with a time, a date or an age such as "3h". */
 export function startsWithTimestamp(text: string): boolean {
   return LEADING_TIMESTAMP_PATTERN.test(text);
+}
+
+/** Whether `text` is little more than a timestamp. */
+export function isTimestamp(text: string): boolean {
+  return LONE_TIMESTAMP_PATTERN.test(text);
 }

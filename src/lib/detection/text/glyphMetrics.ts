@@ -1,3 +1,4 @@
+import { getBounds } from '@/lib/geometry/rect';
 import type { RecognizedWord } from '@/lib/services/scanner';
 import { getMedian } from '../statistics';
 
@@ -19,9 +20,21 @@ function getWordMetrics({ text, rect }: RecognizedWord): TextMetrics {
 
 /** Estimated from the ink boxes of `words`, since ML Kit reports no baseline. */
 export function getTextMetrics(words: RecognizedWord[]): TextMetrics {
+  // ML Kit gives every word the height of its line, whatever its own letters.
+  const bounds = getBounds(words.map(({ rect }) => rect));
+  if (words.every(({ rect }) => rect.h >= 0.93 * bounds.h)) {
+    return getWordMetrics({
+      text: words.map(({ text }) => text).join(''),
+      rect: bounds,
+    });
+  }
   const legibleWords = words.filter(({ text }) => /[a-z\d]{2}/i.test(text));
-  const metrics = (legibleWords.length > 0 ? legibleWords : words).map(
-    getWordMetrics,
+  // Weighted by length, so that a small "8:05 PM" does not outvote a name.
+  const metrics = (legibleWords.length > 0 ? legibleWords : words).flatMap(
+    (word) =>
+      Array<TextMetrics>(Math.ceil(word.text.length / 2)).fill(
+        getWordMetrics(word),
+      ),
   );
   return {
     baseline: getMedian(metrics.map(({ baseline }) => baseline)),

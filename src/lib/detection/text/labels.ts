@@ -1,3 +1,4 @@
+import { listColumnCells } from './columns';
 import type { TextLine } from './layout';
 import type { Page } from './page';
 import {
@@ -58,17 +59,28 @@ function getIconLength({ text }: TextLine): number {
 
 /** The values of `field`: each fused to its label, after it, beside it or below it. */
 export function findFieldValues(page: Page, field: Field): TextMatch[] {
-  return findMatches(page, field.labelPattern).flatMap(({ spans, after }) => {
+  const labels = findMatches(page, field.labelPattern);
+  const labelLines = new Set(
+    labels
+      .filter(({ text, spans }) => text === spans[0].line.text)
+      .map(({ spans }) => spans[0].line),
+  );
+  return labels.flatMap(({ spans, after }) => {
     const label = spans[spans.length - 1];
     const separatorLength = SEPARATOR_PATTERN.exec(after)![0].length;
     const isStandalone =
       LABEL_PREFIX_PATTERN.test(getTextBefore(label)) &&
       LABEL_SUFFIX_PATTERN.test(getTextAfter(label));
-    return isStandalone
-      ? listValueLines(label.line)
-          .flatMap((line) => matchValue(page, field, line, getIconLength(line)))
-          .slice(0, 1)
-      : matchValue(page, field, label.line, label.end + separatorLength);
+    if (!isStandalone)
+      return matchValue(page, field, label.line, label.end + separatorLength);
+    const matchLines = (lines: TextLine[]): TextMatch[] =>
+      lines
+        .filter((line) => !labelLines.has(line))
+        .flatMap((line) => matchValue(page, field, line, getIconLength(line)));
+    return [
+      ...matchLines(listValueLines(label.line)).slice(0, 1),
+      ...matchLines(listColumnCells(label.line)),
+    ];
   });
 }
 

@@ -26,7 +26,25 @@ const MAX_BASELINE_OFFSET = 0.45;
 const MAX_ROW_OFFSET = 1.2;
 const MAX_NEIGHBOUR_DISTANCE = 6;
 
-function createLine(words: RecognizedWord[]): TextLine {
+/** An underscore is so low that engines see a space beside it. */
+function joinAtUnderscores(words: RecognizedWord[]): RecognizedWord[] {
+  const joined: RecognizedWord[] = [];
+  for (const word of words) {
+    const previous = joined[joined.length - 1];
+    if (previous && /\w_ \w|\w _\w/.test(`${previous.text} ${word.text}`)) {
+      joined[joined.length - 1] = {
+        text: previous.text + word.text,
+        rect: getBounds([previous.rect, word.rect]),
+      };
+    } else {
+      joined.push(word);
+    }
+  }
+  return joined;
+}
+
+function createLine(recognizedWords: RecognizedWord[]): TextLine {
+  const words = joinAtUnderscores(recognizedWords);
   let offset = 0;
   return {
     ...getTextMetrics(words),
@@ -44,7 +62,8 @@ export function getHorizontalGap(left: Rect, right: Rect): number {
   return right.x - left.x - left.w;
 }
 
-function splitAtGaps({ words }: RecognizedLine): TextLine[] {
+function splitAtGaps(line: RecognizedLine): TextLine[] {
+  const words = line.words.filter(({ text }) => text.trim() !== '');
   if (words.length === 0) return [];
   const maxGap = MAX_WORD_GAP * getTextMetrics(words).capHeight;
   const groups: RecognizedWord[][] = [];

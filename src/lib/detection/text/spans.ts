@@ -37,6 +37,20 @@ export function isAtLineEnd(span: TextSpan): boolean {
   return /^\W*(?: (?![a-z]{2})\S{1,2}| ?\(\w+\))?\W*$/.test(getTextAfter(span));
 }
 
+export function fillsLine(span: TextSpan): boolean {
+  return isAtLineStart(span) && isAtLineEnd(span);
+}
+
+/** Whether only a comma or a conjunction separates `a` and `b`. */
+export function areListedTogether(a: TextSpan, b: TextSpan): boolean {
+  if (a.line !== b.line) return false;
+  const gap = a.line.text.slice(
+    Math.min(a.end, b.end),
+    Math.max(a.start, b.start),
+  );
+  return /^(?:[,;] ?|,? (?:and|&|or) )$/.test(gap);
+}
+
 /** One span for each line that `spans` touch, from top to bottom. */
 export function mergeSpans(spans: TextSpan[]): TextSpan[] {
   const spanByLine = new Map<TextLine, TextSpan>();
