@@ -1,8 +1,11 @@
 import {
   ClipOp,
+  type FilterMode,
+  MipmapMode,
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkPaint,
 } from '@shopify/react-native-skia';
 import type { Size } from '@/lib/geometry/rect';
 import type { Rect, Rotation } from '@/lib/schemas/draft';
@@ -29,6 +32,22 @@ export function drawOpaqueImage(
   'worklet';
   fillRect(canvas, rect, WHITE);
   canvas.drawImage(image, rect.x, rect.y);
+}
+
+/** Not `drawImageRectOptions`, which ignores mipmaps and aliases small text. */
+export function drawScaledImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  target: Rect,
+  filterMode: FilterMode,
+  paint: SkPaint | null = null,
+): void {
+  'worklet';
+  canvas.save();
+  canvas.translate(target.x, target.y);
+  canvas.scale(target.w / image.width(), target.h / image.height());
+  canvas.drawImageOptions(image, 0, 0, filterMode, MipmapMode.Nearest, paint);
+  canvas.restore();
 }
 
 export function drawClipped(

@@ -30,6 +30,7 @@ export function getPagesAdvice(
 ): 'unavailable' | 'available' | 'recommended' {
   const region = getCropRect(draft);
   const scale = getExportScale(region);
-  if (scale === 1 || region.w > MAX_EXPORT_SIDE) return 'unavailable';
+  const isTall = region.h > region.w && region.w <= MAX_EXPORT_SIDE;
+  if (scale === 1 || !isTall) return 'unavailable';
   return scale < MIN_READABLE_SCALE ? 'recommended' : 'available';
 }

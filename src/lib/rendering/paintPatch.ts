@@ -1,6 +1,5 @@
 import {
   FilterMode,
-  MipmapMode,
   Skia,
   type SkCanvas,
   type SkImage,
@@ -8,8 +7,8 @@ import {
 } from '@shopify/react-native-skia';
 import { intersectRects } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { drawToImage, runAndDispose, toSkRect } from '@/lib/skia/images';
-import { drawClipped, fillRect } from './canvas';
+import { drawToImage, runAndDispose } from '@/lib/skia/images';
+import { drawClipped, drawScaledImage, fillRect } from './canvas';
 import { drawDecoy } from './decoy/drawDecoy';
 import { getMedianColor } from './decoy/samples';
 import type { AreaSummary } from './decoy/summary';
@@ -91,15 +90,13 @@ function drawEnlarged(
   filterMode: FilterMode,
 ): void {
   'worklet';
-  const width = image.width();
-  const height = image.height();
-  canvas.drawImageRectOptions(
-    image,
-    { x: 0, y: 0, width, height },
-    toSkRect({ x, y, w: width * sampleSize, h: height * sampleSize }),
-    filterMode,
-    MipmapMode.None,
-  );
+  const target = {
+    x,
+    y,
+    w: image.width() * sampleSize,
+    h: image.height() * sampleSize,
+  };
+  drawScaledImage(canvas, image, target, filterMode);
 }
 
 /**

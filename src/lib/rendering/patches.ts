@@ -1,12 +1,19 @@
 import {
   getArea,
+  getCoveredRatio,
   inflateRect,
   intersectRects,
   mapRect,
 } from '@/lib/geometry/rect';
-import type { Rect, Redaction, SourceImage } from '@/lib/schemas/draft';
+import type {
+  Draft,
+  Rect,
+  Redaction,
+  SourceImage,
+  SuggestionType,
+} from '@/lib/schemas/draft';
 import type { Scene } from '@/lib/stitching/scene';
-import { addSeamCopies } from '@/lib/stitching/seamCopies';
+import { addSeamCopies, getSourceRects } from '@/lib/stitching/seamCopies';
 
 /** One rectangle of one redaction, on one slice. */
 export interface Patch extends Pick<Redaction, 'style' | 'color' | 'strength'> {
@@ -17,25 +24,49 @@ export interface Patch extends Pick<Redaction, 'style' | 'color' | 'strength'> {
   layoutRect: Rect;
   /** The bounds of the slice on the laid-out image. */
   layoutClip: Rect;
+  /** True while it lies on the face or avatar that it was suggested for. */
+  isPortrait: boolean;
 }
 
+const PORTRAIT_TYPES: SuggestionType[] = ['face', 'avatar'];
+const MIN_PORTRAIT_SHARE = 0.9;
+
 /** The patches in painting order: larger over smaller, and Solid over all. */
-export function listPatches(scene: Scene, redactions: Redaction[]): Patch[] {
-  const patches = redactions.flatMap(({ id, parts, style, color, strength }) =>
-    addSeamCopies(scene, parts).flatMap(({ assetId, rect }) =>
-      scene.slices
-        .filter((slice) => slice.source.assetId === assetId)
-        .map((slice) => ({
-          redactionId: id,
-          style,
-          color,
-          strength,
-          source: slice.source,
-          sourceRect: rect,
-          layoutRect: mapRect(rect, slice.sourceRect, slice.layoutRect),
-          layoutClip: slice.layoutRect,
-        })),
-    ),
+export function listPatches(
+  scene: Scene,
+  { redactions, suggestions }: Draft,
+): Patch[] {
+  const listPortraitRects = (
+    suggestionId: string | null,
+    assetId: string,
+  ): Rect[] =>
+    suggestions
+      .filter(
+        ({ id, type }) => id === suggestionId && PORTRAIT_TYPES.includes(type),
+      )
+      .flatMap(({ parts }) =>
+        getSourceRects(addSeamCopies(scene, parts), assetId),
+      );
+  const patches = redactions.flatMap(
+    ({ id, parts, style, color, strength, suggestionId }) =>
+      addSeamCopies(scene, parts).flatMap(({ assetId, rect }) =>
+        scene.slices
+          .filter((slice) => slice.source.assetId === assetId)
+          .map((slice) => ({
+            redactionId: id,
+            style,
+            color,
+            strength,
+            source: slice.source,
+            sourceRect: rect,
+            layoutRect: mapRect(rect, slice.sourceRect, slice.layoutRect),
+            layoutClip: slice.layoutRect,
+            isPortrait: listPortraitRects(suggestionId, assetId).some(
+              (portrait) =>
+                getCoveredRatio(rect, portrait) >= MIN_PORTRAIT_SHARE,
+            ),
+          })),
+      ),
   );
   const filteredPatches = patches
     .filter((patch) => patch.style !== 'solid')

@@ -37,6 +37,7 @@ function getSummaryKey(patch: Patch, patches: Patch[]): string {
   return JSON.stringify([
     patch.source.copiedPath,
     patch.sourceRect,
+    patch.isPortrait,
     listAdjacentRects(patch, patches),
   ]);
 }
@@ -83,6 +84,7 @@ export function createSourceReader({
         tile.rect,
         patch.sourceRect,
         listAdjacentRects(patch, patches),
+        patch.isPortrait,
       );
       summaries.set(getSummaryKey(patch, patches), summary);
       return summary;

@@ -1,13 +1,18 @@
 import {
   FilterMode,
-  MipmapMode,
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
 import { getFullRect, type Size } from '@/lib/geometry/rect';
 import type { Rect, Rotation } from '@/lib/schemas/draft';
-import { drawToImage, runAndDispose, toSkRect } from '@/lib/skia/images';
-import { drawClipped, drawOpaqueImage, fillRect, rotateCanvas } from './canvas';
+import { drawToImage, runAndDispose } from '@/lib/skia/images';
+import {
+  drawClipped,
+  drawOpaqueImage,
+  drawScaledImage,
+  fillRect,
+  rotateCanvas,
+} from './canvas';
 import { getBaseColor, type OutputPatch, paintPatch } from './paintPatch';
 
 export interface TilePlacement {
@@ -53,13 +58,7 @@ export function paintTile(
       }
     });
     runAndDispose(covered, () =>
-      canvas.drawImageRectOptions(
-        covered,
-        toSkRect(getFullRect(size)),
-        toSkRect(outputRect),
-        FilterMode.Linear,
-        MipmapMode.Nearest,
-      ),
+      drawScaledImage(canvas, covered, outputRect, FilterMode.Linear),
     );
   });
 }

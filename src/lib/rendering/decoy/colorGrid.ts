@@ -11,6 +11,7 @@ import {
   sampleRegion,
   type Samples,
 } from './samples';
+import type { TextPresence } from './strokes';
 
 /** A few colours, row by row, to be stretched over an area. */
 export interface ColorGrid extends Size {
@@ -23,8 +24,13 @@ const MIN_PHOTO_CELL_SIZE = 14;
 const MIN_SURROUND_CELL_SIZE = 48;
 const SURROUND_SAMPLES_PER_CELL = 24;
 const MIN_FLAT_SHARE = 0.55;
-const PHOTO_LUMA_STEP = 17;
-const SURROUND_LUMA_STEP = 8.5;
+// The likelier that text went undetected, the less of the photo is kept.
+const PHOTO_DETAIL = {
+  absent: { maxCellsPerSide: MAX_CELLS_PER_SIDE, lumaStep: 17 },
+  unlikely: { maxCellsPerSide: 4, lumaStep: 32 },
+  unknown: { maxCellsPerSide: 1, lumaStep: 64 },
+};
+const SURROUND_LUMA_STEP = 10;
 const NEUTRAL_GRAY: Rgb = [136, 136, 136];
 
 function getGridSize({ width, height }: Size, minCellSize: number): Size {
@@ -56,28 +62,22 @@ export function samplePhoto(image: SkImage, rect: Rect): Samples {
   });
 }
 
-/** The rounded median colour of a whole photo. */
-export function buildSingleColorGrid(samples: Samples): ColorGrid {
-  'worklet';
-  const median = getMedianColor(listColors(samples, getFullRect(samples)));
-  const color = quantizeColor(median ?? NEUTRAL_GRAY, PHOTO_LUMA_STEP);
-  return { width: 1, height: 1, colors: [color] };
-}
-
 /** The rounded median colour of each cell of a photo. */
-export function buildPhotoGrid(samples: Samples): ColorGrid {
+export function buildPhotoGrid(
+  samples: Samples,
+  text: Exclude<TextPresence, 'present'>,
+): ColorGrid {
   'worklet';
-  const overallColor = buildSingleColorGrid(samples).colors[0];
-  return buildGrid(getGridSize(samples, SAMPLES_PER_CELL), (column, row) => {
-    const median = getMedianColor(
-      listColors(samples, {
-        x: column * SAMPLES_PER_CELL,
-        y: row * SAMPLES_PER_CELL,
-        w: SAMPLES_PER_CELL,
-        h: SAMPLES_PER_CELL,
-      }),
-    );
-    return median ? quantizeColor(median, PHOTO_LUMA_STEP) : overallColor;
+  const { maxCellsPerSide, lumaStep } = PHOTO_DETAIL[text];
+  const overallColor =
+    getMedianColor(listColors(samples, getFullRect(samples))) ?? NEUTRAL_GRAY;
+  const width = Math.min(samples.width / SAMPLES_PER_CELL, maxCellsPerSide);
+  const height = Math.min(samples.height / SAMPLES_PER_CELL, maxCellsPerSide);
+  const w = Math.floor(samples.width / width);
+  const h = Math.floor(samples.height / height);
+  return buildGrid({ width, height }, (column, row) => {
+    const colors = listColors(samples, { x: column * w, y: row * h, w, h });
+    return quantizeColor(getMedianColor(colors) ?? overallColor, lumaStep);
   });
 }
 

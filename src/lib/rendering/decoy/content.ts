@@ -10,6 +10,7 @@ import {
 export const FLAT_TOLERANCE = 8;
 
 const MAX_PHOTO_TWO_COLOR_SHARE = 0.8;
+const PANEL_TOLERANCE = 2;
 const MIN_PANEL_RUN_LENGTH = 128;
 const MIN_PANEL_ROW_SHARE = 0.12;
 
@@ -50,7 +51,10 @@ export function findPanelColor(
     while (right < width && matchesCenter(right)) right++;
     if (right - left >= minRunLength) runColors.push(color);
   }
-  return runColors.length >= height * MIN_PANEL_ROW_SHARE
-    ? getMedianColor(runColors)
-    : null;
+  // The smooth parts of a photo have long runs too, but not of one colour.
+  const median = getMedianColor(runColors);
+  const rowCount = runColors.filter(
+    (color) => getColorDistance(color, median!) <= PANEL_TOLERANCE,
+  ).length;
+  return rowCount >= height * MIN_PANEL_ROW_SHARE ? median : null;
 }

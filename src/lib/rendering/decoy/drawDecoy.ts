@@ -3,7 +3,6 @@ import {
   BlendMode,
   ColorType,
   FilterMode,
-  MipmapMode,
   PaintStyle,
   Skia,
   type SkCanvas,
@@ -13,6 +12,7 @@ import { getFullRect, inflateRect, type Size } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
 import { runAndDispose, toSkRect } from '@/lib/skia/images';
 import { BLACK, WHITE } from '@/theme/swatches';
+import { drawScaledImage } from '../canvas';
 import { getLuma, getMedianColor, type Rgb } from './samples';
 import type { AreaSummary } from './summary';
 
@@ -57,14 +57,7 @@ function stretchPixels(
     ),
   )!;
   runAndDispose(image, () =>
-    canvas.drawImageRectOptions(
-      image,
-      { x: 0, y: 0, width, height },
-      toSkRect(target),
-      FilterMode.Linear,
-      MipmapMode.Linear,
-      paint,
-    ),
+    drawScaledImage(canvas, image, target, FilterMode.Linear, paint),
   );
 }
 

@@ -87,15 +87,19 @@ export function getMedianColor(colors: Rgb[]): Rgb | null {
   return [getMedian(0), getMedian(1), getMedian(2)];
 }
 
-/** Rounds luma to `lumaStep` and each channel's offset from luma to 8. */
+/** Rounds luma to `lumaStep` and each channel's offset from luma to half that. */
 export function quantizeColor(color: Rgb, lumaStep: number): Rgb {
   'worklet';
   const luma = getLuma(color);
   const roundedLuma = Math.round(luma / lumaStep) * lumaStep;
+  const offsetStep = lumaStep >> 1;
   const quantize = (value: number): number =>
     Math.max(
       0,
-      Math.min(255, roundedLuma + Math.round((value - luma) / 8) * 8),
+      Math.min(
+        255,
+        roundedLuma + Math.round((value - luma) / offsetStep) * offsetStep,
+      ),
     );
   return [quantize(color[0]), quantize(color[1]), quantize(color[2])];
 }

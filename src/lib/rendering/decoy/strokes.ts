@@ -1,8 +1,15 @@
-import { getLuma, getPixelDistance, type Rgb, type Samples } from './samples';
+import {
+  getColorDistance,
+  getLuma,
+  getPixelDistance,
+  type Rgb,
+  type Samples,
+} from './samples';
 
-export type TextPresence = 'present' | 'possible' | 'absent';
+export type TextPresence = 'present' | 'unknown' | 'unlikely' | 'absent';
 
 interface Stroke {
+  row: number;
   color: Rgb;
   /** The weaker of its two edges. */
   contrast: number;
@@ -13,11 +20,15 @@ const MIN_CONTRAST = 20;
 const EDGE_WIDTH = 2;
 const MAX_STROKE_WIDTH = 40;
 const MIN_STROKE_COUNT = 10;
+const MIN_STROKES_PER_ROW = 5;
+const MAX_PEAK_COUNT = 4;
+const SIMILAR_COLOR_DISTANCE = 12;
 const JPEG_TOLERANCE = 22;
 const JPEG_LUMA_WINDOW = 24;
 const JPEG_CONTRAST_LEVELS = [40, 70, 100];
-const MIN_JPEG_STROKE_SHARE = 0.4;
-const MIN_MASKING_STROKE_COUNT = 120;
+const MIN_PEAK_SHARE = 0.4;
+const MAX_PLAIN_STROKE_COUNT = 120;
+const MAX_DETAILED_STROKE_COUNT = 1000;
 
 /** Horizontal runs of one colour, within `tolerance`, between two sharp edges. */
 function listStrokes(
@@ -46,7 +57,7 @@ function listStrokes(
             pixels[middle + 1],
             pixels[middle + 2],
           ];
-          strokes.push({ color, contrast });
+          strokes.push({ row: y, color, contrast });
         }
       }
       start = next;
@@ -55,17 +66,38 @@ function listStrokes(
   return strokes;
 }
 
-/** Lossless text repeats one exact colour far more often than a photo does. */
+/** A line of text puts many strokes on one scanline; an eye or a post does not. */
+function selectCrowdedRows(strokes: Stroke[]): Stroke[] {
+  'worklet';
+  const countsByRow: number[] = [];
+  for (const { row } of strokes) countsByRow[row] = (countsByRow[row] ?? 0) + 1;
+  return strokes.filter(({ row }) => countsByRow[row] >= MIN_STROKES_PER_ROW);
+}
+
+/**
+ * Lossless text repeats one exact colour. A photo's clipped shadows do too, but
+ * among many strokes of almost that colour.
+ */
 function hasExactColorPeak(strokes: Stroke[]): boolean {
   'worklet';
-  const countsByColor = new Map<number, number>();
+  const tallies = new Map<number, { color: Rgb; count: number }>();
   for (const { color } of strokes) {
     const key = (color[0] << 16) | (color[1] << 8) | color[2];
-    countsByColor.set(key, (countsByColor.get(key) ?? 0) + 1);
+    tallies.set(key, { color, count: (tallies.get(key)?.count ?? 0) + 1 });
   }
-  const counts = Array.from(countsByColor.values()).sort((a, b) => b - a);
-  const typicalCount = counts[12] ?? 0;
-  return counts[0] >= Math.max(MIN_STROKE_COUNT, typicalCount * 3);
+  const countSimilarStrokes = (color: Rgb): number =>
+    strokes.filter(
+      (stroke) =>
+        getColorDistance(stroke.color, color) <= SIMILAR_COLOR_DISTANCE,
+    ).length;
+  return Array.from(tallies.values())
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MAX_PEAK_COUNT)
+    .some(
+      ({ color, count }) =>
+        count >= MIN_STROKE_COUNT &&
+        count >= countSimilarStrokes(color) * MIN_PEAK_SHARE,
+    );
 }
 
 /** JPEG smears the colour of text, but its strongest strokes keep one luma. */
@@ -76,7 +108,7 @@ function hasLumaPeak(strokes: Stroke[]): boolean {
     .sort((a, b) => a - b);
   const requiredCount = Math.max(
     MIN_STROKE_COUNT * 2,
-    Math.ceil(lumas.length * MIN_JPEG_STROKE_SHARE),
+    Math.ceil(lumas.length * MIN_PEAK_SHARE),
   );
   return lumas.some(
     (luma, index) =>
@@ -85,18 +117,18 @@ function hasLumaPeak(strokes: Stroke[]): boolean {
 }
 
 /**
- * Whether full-resolution `scanlines` cross rendered text of any colour. It is
- * 'possible' where there is enough sharp detail to mask compressed text.
+ * Whether full-resolution `scanlines` cross rendered text of any colour. The more
+ * sharp detail a photo has, the more easily it masks compressed text.
  */
 export function detectText(scanlines: Samples): TextPresence {
   'worklet';
   if (hasExactColorPeak(listStrokes(scanlines, 0, 1))) return 'present';
   const strokes = listStrokes(scanlines, JPEG_TOLERANCE, 2);
   const strokesByLevel = JPEG_CONTRAST_LEVELS.map((level) =>
-    strokes.filter(({ contrast }) => contrast >= level),
+    selectCrowdedRows(strokes.filter(({ contrast }) => contrast >= level)),
   );
   if (strokesByLevel.some(hasLumaPeak)) return 'present';
-  return strokesByLevel[0].length >= MIN_MASKING_STROKE_COUNT
-    ? 'possible'
-    : 'absent';
+  const strokeCount = strokesByLevel[0].length;
+  if (strokeCount <= MAX_PLAIN_STROKE_COUNT) return 'absent';
+  return strokeCount <= MAX_DETAILED_STROKE_COUNT ? 'unlikely' : 'unknown';
 }

@@ -5,7 +5,6 @@ import { drawToImage, runAndDispose, toSkRect } from '@/lib/skia/images';
 import { drawOpaqueImage } from '../canvas';
 import {
   buildPhotoGrid,
-  buildSingleColorGrid,
   buildSurroundGrid,
   type ColorGrid,
   samplePhoto,
@@ -32,10 +31,16 @@ function isLineShaped({ width, height }: Size): boolean {
 }
 
 /** `region` is the area with one more pixel on each side. */
-function summarizeRegion(region: SkImage): AreaSummary {
+function summarizeRegion(region: SkImage, isPortrait: boolean): AreaSummary {
   'worklet';
   const size = { width: region.width() - 2, height: region.height() - 2 };
   const interior = { x: 1, y: 1, w: size.width, h: size.height };
+  if (isPortrait) {
+    return {
+      kind: 'photo',
+      grid: buildPhotoGrid(samplePhoto(region, interior), 'absent'),
+    };
+  }
   const scanlines = sampleRegion(region, interior, {
     width: Math.min(size.width, MAX_SCANLINE_LENGTH),
     height: Math.min(Math.ceil(size.height / 3), MAX_SCANLINE_COUNT),
@@ -47,11 +52,10 @@ function summarizeRegion(region: SkImage): AreaSummary {
   const photo = isLineShaped(size) ? null : samplePhoto(region, interior);
   if (photo && hasPhotoColors(listColors(photo, getFullRect(photo)))) {
     const text = detectText(scanlines);
-    if (text === 'absent')
-      return { kind: 'photo', grid: buildPhotoGrid(photo) };
-    if (!isSurroundFlat) return { kind: 'photo', grid };
-    if (text === 'possible')
-      return { kind: 'photo', grid: buildSingleColorGrid(photo) };
+    if (text !== 'absent' && !isSurroundFlat) return { kind: 'photo', grid };
+    if (text !== 'present') {
+      return { kind: 'photo', grid: buildPhotoGrid(photo, text) };
+    }
   }
   const panelColor = isSurroundFlat
     ? findPanelColor(scanlines, grid.colors[0])
@@ -68,6 +72,7 @@ export function summarizeArea(
   imageRect: Rect,
   area: Rect,
   otherAreas: Rect[],
+  isPortrait: boolean,
 ): AreaSummary {
   'worklet';
   const { x, y, w, h } = inflateRect(area, 1, 1);
@@ -79,5 +84,5 @@ export function summarizeArea(
       for (const rect of otherAreas) canvas.drawRect(toSkRect(rect), paint);
     });
   });
-  return runAndDispose(region, summarizeRegion);
+  return runAndDispose(region, () => summarizeRegion(region, isPortrait));
 }
