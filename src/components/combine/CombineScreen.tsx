@@ -84,7 +84,7 @@ export function CombineScreen({ draft }: { draft: Draft }): ReactNode {
       data={scene.sources}
       extraData={search.state}
       keyExtractor={(source) => source.assetId}
-      activationDistance={5}
+      activationDistance={10}
       containerStyle={{ flex: 1, display: isAdjusting ? 'none' : 'flex' }}
       onDragEnd={({ data }) =>
         applyChanges({ order: data.map((source) => source.assetId) })

@@ -37,8 +37,13 @@ export function SeamAdjuster({
   const trims = seam
     ? getSeamTrims(seam, upper)
     : { upperTrim: 0, lowerTrim: 0 };
-  const { headerHeight = 0, footerHeight = 0 } =
-    seam ?? (match?.kind === 'unsure' ? match : match?.seam) ?? {};
+  const {
+    headerHeight = 0,
+    footerHeight = 0,
+    sidebars,
+  }: Partial<Seam> = seam ??
+  (match?.kind === 'unsure' ? match : match?.seam) ??
+  {};
 
   function getSeamChanges(nextSeam: Seam | null): Partial<CombineLayout> {
     return { seams: replaceSeam(layout, upper.assetId, nextSeam) };
@@ -46,7 +51,7 @@ export function SeamAdjuster({
 
   function getTrimChanges(changes: Partial<SeamTrims>): Partial<CombineLayout> {
     return getSeamChanges(
-      applySeamTrims({ ...ids, headerHeight, footerHeight }, upper, {
+      applySeamTrims({ ...ids, headerHeight, footerHeight, sidebars }, upper, {
         ...trims,
         ...changes,
       }),

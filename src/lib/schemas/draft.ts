@@ -84,6 +84,8 @@ const seamSchema = z.object({
   /** Heights of the bars that do not scroll. */
   headerHeight: z.int().nonnegative(),
   footerHeight: z.int().nonnegative(),
+  /** Fixed columns, which are at the same position in both shots. */
+  sidebars: z.array(rectSchema).optional(),
 });
 
 const combineLayoutSchema = z.object({

@@ -15,25 +15,27 @@ function findCopies(
   to: SourceImage,
   seam: Seam,
 ): Rect[] {
-  const { headerHeight, footerHeight, shift } = seam;
+  const { headerHeight, footerHeight, shift, sidebars = [] } = seam;
   const getRows = (top: number, bottom: number): Rect =>
     createRectFromEdges(0, top, from.width, bottom);
   const footerTop = from.height - footerHeight;
-  const bands = [
-    { rows: getRows(0, headerHeight), offset: 0, clip: getFullRect(to) },
+
+  const repeats = [
+    { region: getRows(0, headerHeight), offset: 0, clip: getFullRect(to) },
     {
-      rows: getRows(headerHeight, footerTop),
+      region: getRows(headerHeight, footerTop),
       offset: from.assetId === seam.upperId ? -shift : shift,
       clip: getRows(headerHeight, to.height - footerHeight),
     },
     {
-      rows: getRows(footerTop, from.height),
+      region: getRows(footerTop, from.height),
       offset: to.height - from.height,
       clip: getFullRect(to),
     },
+    ...sidebars.map((region) => ({ region, offset: 0, clip: getFullRect(to) })),
   ];
-  return bands.flatMap(({ rows, offset, clip }) => {
-    const piece = intersectRects(rect, rows);
+  return repeats.flatMap(({ region, offset, clip }) => {
+    const piece = intersectRects(rect, region);
     if (!piece) return [];
     return intersectRects(translateRect(piece, 0, offset), clip) ?? [];
   });

@@ -59,6 +59,15 @@ test('separating joined shots covers each repeat of a hidden header', () => {
   expect(listCoveredRows(draft, { seams: [] })).toEqual([40, 840, 1640]);
 });
 
+test('separating joined shots covers the repeat of a hidden sidebar row', () => {
+  const sidebars = [{ x: 0, y: 100, w: 120, h: 600 }];
+  const draft = createJoinedDraft({
+    layout: { seams: [{ ...seams[0], sidebars }] },
+    redactions: [createRedaction(createRow(150))],
+  });
+  expect(listCoveredRows(draft, { seams: [] })).toEqual([150, 950]);
+});
+
 test('joining covers the copy that replaces a hidden, trimmed row', () => {
   const redactions = [createRedaction(createRow(300), { assetId: 'b' })];
   expect(

@@ -6,6 +6,7 @@ import { isDuplicate } from './duplicate';
 import { findOverlapRows } from './overlapRows';
 import type { Shot } from './shot';
 import { pairShots, type ShotPair } from './shotPair';
+import { findSidebars } from './sidebars';
 
 export type SeamMatch =
   | { kind: 'overlap'; seam: Seam }
@@ -70,7 +71,9 @@ export function matchShots(upper: Shot, lower: Shot, ids: SeamIds): SeamMatch {
   }
   const alignment = findAlignment(pair);
   const seamRows = alignment && findSeamRows(pair, alignment);
-  if (seamRows) return { kind: 'overlap', seam: { ...ids, ...seamRows } };
+  if (seamRows) {
+const sidebars = findSidebars(pair);
+return { kind: 'overlap', seam: { ...ids, ...seamRows, sidebars } };}
   // Blank shots look fixed from top to bottom, yet have no bars.
   const hasViewport = pair.headerHeight < pair.upperFooterTop;
   return {

@@ -148,3 +148,12 @@ describe('bar heights', () => {
     );
   });
 });
+
+test.each([
+  [400, [{ x: 0, w: expect.closeTo(400, -2) }]],
+  [0, []],
+])('a fixed sidebar of %i px is reported', async (sidebarWidth, expected) => {
+  const options = { width: 1400, height: 800, sidebarWidth };
+  const [{ seam }] = await matchScreens(drawScreens([0, 333], options));
+  expect(seam.sidebars).toMatchObject(expected);
+});
