@@ -99,7 +99,9 @@ export const SceneImages = memo(function SceneImages({
   const isFullSize = visibleTiles.length <= MAX_FULL_SIZE_TILES;
 
   return (
-    <Animated.View style={[{ width: 0, height: 0 }, zoomStyle]}>
+    <Animated.View
+      style={[{ flex: 1, transformOrigin: 'top left' }, zoomStyle]}
+    >
       <View
         accessible
         role="img"

@@ -27,6 +27,8 @@ import type { AppModel } from '@/lib/stores/appModel';
 import { findDraft } from '@/lib/stores/draftsStore';
 import type { DraftEdit } from '@/lib/stores/editorStore';
 
+const WAIT_NOTICE_DELAY_MS = 400;
+
 /** Each action is one undo step, and opens the Paywall if the plan forbids it. */
 export interface EditorActions {
   applyEdit(edit: DraftEdit): Draft | null;
@@ -73,7 +75,11 @@ export function createEditorActions(
   async function hideOnceRecognized(
     pendingParts: Promise<AreaPart[]>,
   ): Promise<void> {
-    const parts = await pendingParts;
+    const noticeTimer = setTimeout(
+      () => showToast('readout', 'Reading the text…'),
+      WAIT_NOTICE_DELAY_MS,
+    );
+    const parts = await pendingParts.finally(() => clearTimeout(noticeTimer));
     // During recognition the draft may have closed, or gained this very area.
     const current = findDraft(
       draftsStore.getState(),

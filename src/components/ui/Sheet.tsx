@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/lib/hooks/useBackButton';
 import { spacing, springs } from '@/theme/tokens';
 import { ModalHeader } from './Header';
 import { CONTENT_COLUMN } from './Screen';
+
+const EXIT_DURATION_MS = 180;
 
 interface SheetProps {
   title: string;
@@ -33,7 +35,10 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  useBackButton(onClose);
+  const sheetRef = useRef<BottomSheet>(null);
+  const closeSheet = (): void =>
+    sheetRef.current?.forceClose({ duration: EXIT_DURATION_MS });
+  useBackButton(closeSheet);
   return (
     <View
       role="dialog"
@@ -45,9 +50,10 @@ export function Sheet({
         aria-hidden
         tabIndex={-1}
         className="absolute inset-0 bg-black/50"
-        onPress={onClose}
+        onPress={closeSheet}
       />
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
@@ -62,7 +68,7 @@ export function Sheet({
         handleComponent={SheetHandle}
         onClose={onClose}
       >
-        <ModalHeader variant="title" title={title} onClose={onClose} />
+        <ModalHeader variant="title" title={title} onClose={closeSheet} />
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             className={`${CONTENT_COLUMN} gap-rowGap`}

@@ -82,7 +82,7 @@ export function EditorCanvas({
   const viewport = useViewport(
     isCropping ? frameLimits : getCropRect(draft),
     size,
-    MAX_INITIAL_ASPECT_RATIO,
+    isCropping ? Infinity : MAX_INITIAL_ASPECT_RATIO,
   );
   const visibleTiles = useVisibleTiles(scene, viewport);
   const pictures = useRedactionPictures(draft, selectedBox);
