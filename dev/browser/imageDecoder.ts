@@ -1,9 +1,34 @@
 import { getFullRect } from '@/lib/geometry/rect';
+import type { Rect } from '@/lib/schemas/draft';
 import type { ImageDecoder } from '@/lib/services/images';
 import type { FileStore } from '@/lib/services/storage';
+import { WHITE } from '@/theme/swatches';
 
 export async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
+}
+
+/** Without an alpha channel, which CanvasKit takes 80 times as long to draw. */
+function encodeRegion(
+  bitmap: ImageBitmap,
+  { x, y, w, h }: Rect,
+): Promise<Blob> {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: w,
+    height: h,
+  });
+  const context = canvas.getContext('2d', {
+    alpha: false,
+    willReadFrequently: true,
+  })!;
+  context.fillStyle = WHITE;
+  context.fillRect(0, 0, w, h);
+  context.drawImage(bitmap, -x, -y);
+  return new Promise((resolve, reject) =>
+    canvas.toBlob((blob) =>
+      blob ? resolve(blob) : reject(new Error(`Cannot encode ${w}x${h} PNG`)),
+    ),
+  );
 }
 
 export function createBrowserImageDecoder(draftFiles: FileStore): ImageDecoder {
@@ -17,11 +42,7 @@ export function createBrowserImageDecoder(draftFiles: FileStore): ImageDecoder {
         width: bitmap.width,
         height: bitmap.height,
         async savePng(path, region = getFullRect(bitmap)) {
-          const canvas = new OffscreenCanvas(region.w, region.h);
-          canvas
-            .getContext('2d', { willReadFrequently: true })!
-            .drawImage(bitmap, -region.x, -region.y);
-          const png = await (await canvas.convertToBlob()).arrayBuffer();
+          const png = await (await encodeRegion(bitmap, region)).arrayBuffer();
           await draftFiles.writeFile(path, new Uint8Array(png));
         },
         release: () => bitmap.close(),

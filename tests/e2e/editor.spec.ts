@@ -1,8 +1,4 @@
-import {
-  countMagentaPixels,
-  decodePng,
-  getPixelColor,
-} from '../support/pixels';
+import { decodePng, getPixelColor } from '../support/pixels';
 import {
   expect,
   expectRedactionCount,
