@@ -1,8 +1,14 @@
 import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
+import { findComponents } from '@/lib/detection/pixels/components';
+import {
+  findDominantSample,
+  sampleEllipse,
+} from '@/lib/detection/pixels/photoTest';
 import { clampValue } from '@/lib/geometry/rect';
 
 const FLAT_TOLERANCE = 6;
 const FILL_TOLERANCE = 12;
+const SHAPE_TOLERANCE = 36;
 const MEDIAN_RADIUS = 5;
 
 export const NO_SEED = -1;
@@ -63,6 +69,45 @@ export function fillBackground(bitmap: Bitmap, blockSize: number): Int32Array {
   // A chip or a selected row has room only for a strip above its text.
   fillFromFlatBlocks(Math.round(2.5 * blockSize), Math.round(blockSize / 6));
   return seeds;
+}
+
+export function maskForeground(seeds: Int32Array): Uint8Array {
+  const mask = new Uint8Array(seeds.length);
+  for (let index = 0; index < mask.length; index++) {
+    if (seeds[index] === NO_SEED) mask[index] = 1;
+  }
+  return mask;
+}
+
+/** Adds to `seeds` the buttons and badges that are too small or noisy for a flat block. */
+export function fillSolidShapes(
+  bitmap: Bitmap,
+  seeds: Int32Array,
+  blockSize: number,
+): void {
+  const { pixels, width } = bitmap;
+  for (const shape of findComponents(maskForeground(seeds), bitmap, 1)) {
+    const { x, y, w, h } = shape;
+    if (Math.min(w, h) < 1.5 * blockSize || h > 6 * blockSize) continue;
+    const samples = sampleEllipse(shape, width);
+    const seed = findDominantSample(pixels, samples);
+    const isFill = (index: number): boolean =>
+      seeds[index] === NO_SEED &&
+      getColorDistance(pixels, index, seed) <= SHAPE_TOLERANCE;
+    const isSolid = samples.every((index) => seeds[index] === NO_SEED);
+    // A large "B" is solid too, but is no wider than it is tall.
+    const minFillRatio = w > 1.5 * h ? 0.5 : 0.75;
+    if (
+      !isSolid ||
+      samples.filter(isFill).length < minFillRatio * samples.length
+    )
+      continue;
+    for (let row = y; row < y + h; row++) {
+      for (let index = row * width + x; index < row * width + x + w; index++) {
+        if (isFill(index)) seeds[index] = seed;
+      }
+    }
+  }
 }
 
 export interface LocalBackground {

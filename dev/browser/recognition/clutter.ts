@@ -8,7 +8,7 @@ import { isPhotoLike } from '@/lib/detection/pixels/photoTest';
 import { getElongation } from '@/lib/detection/regions';
 import { inflateRect, intersectRects, type Size } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { NO_SEED } from './background';
+import { maskForeground } from './background';
 
 const MIN_BOUNDARY_CONTRAST = 28;
 const MIN_RULE_CONTRAST = 16;
@@ -39,14 +39,6 @@ function forEachRun(
   };
   for (let y = 0; y < height; y++) scanLine(y * width, 1, width);
   for (let x = 0; x < width; x++) scanLine(x, width, height);
-}
-
-function maskForeground(seeds: Int32Array): Uint8Array {
-  const mask = new Uint8Array(seeds.length);
-  for (let index = 0; index < mask.length; index++) {
-    if (seeds[index] === NO_SEED) mask[index] = 1;
-  }
-  return mask;
 }
 
 function eraseRun(contrasts: Uint8Array, { start, step, length }: Run): void {

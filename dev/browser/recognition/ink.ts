@@ -3,6 +3,7 @@ import { clampValue, type Size } from '@/lib/geometry/rect';
 import {
   createBackgroundEstimator,
   fillBackground,
+  fillSolidShapes,
   NO_SEED,
 } from './background';
 import { eraseBoundaries, eraseRules, eraseSmallPhotos } from './clutter';
@@ -93,6 +94,7 @@ function normalizeContrast(
 export function extractInk(bitmap: Bitmap): Uint8Array {
   const blockSize = getBlockSize(bitmap);
   const seeds = fillBackground(bitmap, blockSize);
+  fillSolidShapes(bitmap, seeds, blockSize);
   const contrasts = measureContrast(bitmap, seeds, blockSize);
   eraseBoundaries(contrasts, bitmap, seeds, blockSize >> 1);
   eraseSmallPhotos(contrasts, bitmap, seeds, blockSize);

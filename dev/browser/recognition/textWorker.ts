@@ -12,7 +12,7 @@ import type { Rect } from '@/lib/schemas/draft';
 import type { RecognizedLine } from '@/lib/services/scanner';
 import { resampleRegion } from './canvas';
 import { extractInk } from './ink';
-import { fitWordsToGlyphs } from './wordBoxes';
+import { fitWordsToGlyphs, restoreUnderscores } from './wordBoxes';
 import { serveRequests } from './workerChannel';
 
 const TARGET_GLYPH_HEIGHT = 20;
@@ -101,5 +101,6 @@ serveRequests(async (image): Promise<RecognizedLine[]> => {
         ),
       })),
     }))
-    .map((line) => fitWordsToGlyphs(line, glyphs));
+    .map((line) => fitWordsToGlyphs(line, glyphs))
+    .map((line) => restoreUnderscores(line, glyphs));
 });

@@ -1,4 +1,5 @@
 import { getMedian } from '@/lib/detection/statistics';
+import { getHorizontalGap } from '@/lib/detection/text/layout';
 import { containsPoint, getBounds, getCenter } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
 import type { RecognizedLine } from '@/lib/services/scanner';
@@ -31,6 +32,37 @@ export function fitWordsToGlyphs(
       const { y, w, h } = getBounds(selectInside(letters, rect));
       const isStretched = w >= 0.6 * rect.w && h < 0.8 * rect.h && h >= height;
       return { text, rect: isStretched ? { ...rect, y, h } : rect };
+    }),
+  };
+}
+
+/** Tesseract often reads an underscore as a space, which splits a handle or key. */
+export function restoreUnderscores(
+  { words }: RecognizedLine,
+  glyphs: Rect[],
+): RecognizedLine {
+  const isUnderscoreBetween = (
+    glyph: Rect,
+    left: Rect,
+    right: Rect,
+  ): boolean => {
+    const gap = getHorizontalGap(left, right);
+    const { y, h } = getBounds([left, right]);
+    const slot = { x: left.x + left.w, y: y + 0.75 * h, w: gap, h: 0.6 * h };
+    return (
+      glyph.w >= Math.max(2.5 * glyph.h, 0.4 * h) &&
+      glyph.w <= 1.2 * h &&
+      containsPoint(slot, getCenter(glyph))
+    );
+  };
+  return {
+    words: words.map(({ text, rect }, index) => {
+      const next = words[index + 1];
+      const isSplit =
+        next &&
+        /[a-z\d] [a-z\d]/i.test(`${text} ${next.text}`) &&
+        glyphs.some((glyph) => isUnderscoreBetween(glyph, rect, next.rect));
+      return { text: isSplit ? `${text}_` : text, rect };
     }),
   };
 }

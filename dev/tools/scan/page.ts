@@ -6,6 +6,7 @@ import { createBlobFileStore } from '../../browser/blobFileStore';
 import { createBrowserImageDecoder } from '../../browser/imageDecoder';
 import { createBrowserEngine } from '../../browser/recognition/engine';
 import { inlineRunner } from '../../stand-ins/inlineRunner';
+import { compareWithFloor, type Timing } from '../bench/timing';
 
 const DRAFT_ID = 'scanned';
 
@@ -40,6 +41,20 @@ function scanSource(image: SourceImage): Promise<Suggestion[]> {
 
 export function scanImage(url: string): Promise<Suggestion[]> {
   return runOnImport(url, scanSource);
+}
+
+/** Times a whole scan against bare text recognition of the same tiles. */
+export function measureScan(url: string): Promise<Timing> {
+  return runOnImport(url, (source) =>
+    compareWithFloor(
+      1,
+      () => scanSource(source),
+      async () => {
+        for (const { path } of source.tiles)
+          await engine.recognizeText(draftFiles.getUri(path));
+      },
+    ),
+  );
 }
 
 export function recognizeImage(url: string): Promise<Recognition> {

@@ -11,7 +11,6 @@ const NAME_WIDTH_STEP = 1.5;
 
 /** The last characters tell long values apart in the review list. */
 function maskText(type: SuggestionType, text: string): string {
-  if (type !== 'card' && type !== 'secret' && type !== 'code') return text;
   const characters = text.replace(/\s/g, '');
   const isLong = characters.length >= (type === 'card' ? 12 : 24);
   return isLong ? `${MASK} ${characters.slice(-4)}` : MASK + MASK;
@@ -32,6 +31,7 @@ function getNameBox(span: TextSpan): Rect {
 
 export function describeFinding({
   spans,
+  isMasked,
   ...finding
 }: PersonFinding): Detection {
   const { type, confidence } = finding;
@@ -41,7 +41,7 @@ export function describeFinding({
   return {
     ...finding,
     boxes: spans.map(type === 'name' ? getNameBox : getTextBox),
-    text: maskText(type, text),
+    text: isMasked ? maskText(type, text) : text,
     confidence: Math.round(confidence * 100) / 100,
   };
 }

@@ -6,6 +6,8 @@ export interface Finding {
   type: SuggestionType;
   spans: TextSpan[];
   confidence: number;
+  /** Whether the text holds a password, key, card or code, whatever `type` is. */
+  isMasked?: boolean;
 }
 
 /** A suggestion before it is tied to a source: padded boxes in its pixels. */
@@ -17,12 +19,15 @@ export interface Detection {
   personKey: string | null;
 }
 
+const MASKED_TYPES: SuggestionType[] = ['card', 'secret', 'code'];
+
 export function createFindings(
   type: SuggestionType,
   confidence: number,
   matches: { spans: TextSpan[] }[],
 ): Finding[] {
-  return matches.map(({ spans }) => ({ type, spans, confidence }));
+  const isMasked = MASKED_TYPES.includes(type);
+  return matches.map(({ spans }) => ({ type, spans, confidence, isMasked }));
 }
 
 export function isSpanInFinding(span: TextSpan, finding: Finding): boolean {
@@ -43,10 +48,10 @@ export function mergeOverlaps(findings: Finding[]): Finding[] {
       merged.push({ ...finding });
       continue;
     }
-    first.spans = mergeSpans(
-      [first, ...others, finding].flatMap(({ spans }) => spans),
-    );
-    first.confidence = Math.max(first.confidence, finding.confidence);
+    const group = [first, ...others, finding];
+    first.spans = mergeSpans(group.flatMap(({ spans }) => spans));
+    first.confidence = Math.max(...group.map(({ confidence }) => confidence));
+    first.isMasked = group.some(({ isMasked }) => isMasked);
     merged = merged.filter((other) => !others.includes(other));
   }
   return merged;

@@ -12,12 +12,21 @@ export function isMostlyInside(rect: Rect, covers: Rect[]): boolean {
   return covers.some((cover) => getCoveredRatio(rect, cover) > 0.6);
 }
 
-/** Drops each of `rects` that lies mostly inside a larger one. */
-export function removeNestedRects(rects: Rect[]): Rect[] {
+/** A small square on a far larger picture is an avatar on a wallpaper. */
+export function isFragmentOf(rect: Rect, picture: Rect): boolean {
   'worklet';
-  const outerRects: Rect[] = [];
-  for (const rect of [...rects].sort((a, b) => getArea(b) - getArea(a))) {
-    if (!isMostlyInside(rect, outerRects)) outerRects.push(rect);
-  }
-  return outerRects;
+  const isOverlay =
+    getElongation(rect) <= 1.25 && getArea(picture) > 16 * getArea(rect);
+  return getCoveredRatio(rect, picture) > 0.5 && !isOverlay;
+}
+
+/** Drops each of `rects` that is a repeat or a piece of a larger one. */
+export function removeFragments(rects: Rect[]): Rect[] {
+  'worklet';
+  return [...rects]
+    .sort((a, b) => getArea(b) - getArea(a))
+    .filter(
+      (rect, index, sorted) =>
+        !sorted.slice(0, index).some((larger) => isFragmentOf(rect, larger)),
+    );
 }

@@ -26,7 +26,7 @@ const FUSED_TYPE = joinAlternatives(String.raw`
 const CAPITALIZED_WORD = String.raw`[A-ZÀ-Þ][A-Za-zÀ-ž'’-]+`;
 const PLACE_NAME = String.raw`${CAPITALIZED_WORD}(?: ${CAPITALIZED_WORD}){0,2}`;
 const STREET_NAME = String.raw`(?:(?:d[aeiou]\w{0,3}|l[aeo]s?)\s|[dl]['’]){0,2}${CAPITALIZED_WORD}`;
-const HOUSE_NUMBER = String.raw`(?<![\w:.$€£])\d{1,5}[A-Za-z]?(?:[/-]\d{1,4})?\b`;
+const HOUSE_NUMBER = String.raw`(?<![\w:.$€£])\d{1,5}[A-Za-z]?(?:[/-]\d{1,4})?\b(?! [KMGT]B\b)`;
 const UNIT = String.raw`(?:(?:Apt|APT|Apartment|Suite|Ste|Unit|Flat|Floor|Room|Building)\.?\s?#?|#)[A-Z]?\d\w*`;
 const UK_OR_CANADIAN_POSTCODE = String.raw`\b(?:[A-Z]{1,2}\d[A-Z\d]?\s\d[A-Z]{2}|[A-Z]\d[A-Z] ?\d[A-Z]\d)\b`;
 const POSTCODE = joinAlternatives(String.raw`
@@ -35,7 +35,7 @@ const POSTCODE = joinAlternatives(String.raw`
 
 const STREET_PATTERNS = [
   String.raw`(?:${UNIT},?\s)?${HOUSE_NUMBER},?(?: |\n(?<=[a-z] \d+\n))(?:(?:${CAPITALIZED_WORD}\.?|[NSEW]\.?|\d+(?:st|nd|rd|th))\s){1,4}${ENGLISH_TYPE}\b(?: [NS]?[NSEW]\b)?`,
-  String.raw`${HOUSE_NUMBER} (?:(?!the |a |of |on |min)[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane)\b`,
+  String.raw`${HOUSE_NUMBER} (?:(?!the |a |of |on |min)[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|terrace|crescent|blvd)\b`,
   String.raw`${HOUSE_NUMBER}(?: bis)?,? ${LEADING_TYPE}\s${STREET_NAME}(?: ${STREET_NAME}){0,2}`,
   String.raw`\b${LEADING_TYPE}(?:\s${STREET_NAME}){1,4},?\s${HOUSE_NUMBER}`,
   String.raw`(?:\b[A-Z][a-z]+er? )?${CAPITALIZED_WORD} ?${FUSED_TYPE} ${HOUSE_NUMBER}`,

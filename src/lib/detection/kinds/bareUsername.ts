@@ -34,7 +34,7 @@ const FILE_OR_DOMAIN_PATTERN = new RegExp(
 /** How much `text` is spelled like a handle, and unlike a word. */
 function scoreShape(text: string): number {
   if (FILE_OR_DOMAIN_PATTERN.test(text) || !/[a-z]{2}/.test(text)) return -1;
-  if (isBrand(text)) return -1;
+  if (isBrand(text) || /(?:Error|Exception|Warning)$/.test(text)) return -1;
   if (/[_.]|[a-z]{3}\d|[a-z]\d+[a-z]{3}/i.test(text)) {
     if (text.length < 5) return 0;
     return containsName(text) && /^[a-z]/.test(text) ? 0.5 : 0.3;
@@ -59,6 +59,7 @@ function isCommentFooter({ text }: TextLine): boolean {
 
 /** Whether new text starts after `span`, as it does after the author of a comment. */
 function isByline(span: TextSpan): boolean {
+  if (isAtLineStart(span) && getTextAfter(span).startsWith(': ')) return true;
   const { above } = span.line;
   const isWrappedText =
     above &&
@@ -68,7 +69,7 @@ function isByline(span: TextSpan): boolean {
   return (
     !isWrappedText &&
     isAtLineStart(span) &&
-    (isAtLineEnd(span) || /^:|^ [^a-z]/.test(getTextAfter(span)))
+    (isAtLineEnd(span) || /^ [^a-z]/.test(getTextAfter(span)))
   );
 }
 

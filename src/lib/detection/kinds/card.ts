@@ -5,7 +5,7 @@ import type { Page } from '../text/page';
 import { findMatches } from '../text/patterns';
 
 const NUMBER_PATTERN =
-  /(?<![\w+.-]|\d{4} )(?:\d{4}(?:(?:\s|-\n?)?\d{4}){3}(?:\d{3})?|3\d{3}[\s-]?\d{6}[\s-]?\d{4,5})(?!\w)/g;
+  /(?<![\w+.-]|(?:\d\d|[A-Z]{2})\d\d )(?:\d{4}(?:(?:\s|-\n?)?\d{4}){3}(?:\d{3})?|3\d{3}[\s-]?\d{6}[\s-]?\d{4,5})(?!\w)/g;
 const LAST_DIGITS_PATTERN =
   /(?:\bending(?: in| with)?\s|[*•·x]{4}[ -]?|[*•]{2} ?)(\d{4})\b/gi;
 const NUMBER_FIELD = defineField(

@@ -38,8 +38,8 @@ function hasCueNearby({ text, before, after }: TextMatch): boolean {
   );
 }
 
-function isAloneOnLine({ text, spans: [span] }: TextMatch): boolean {
-  return text.length >= 6 && fillsLine(span);
+function isAloneOnLine({ text, after, spans: [span] }: TextMatch): boolean {
+  return text.length >= 6 && fillsLine(span) && !/^ [a-z]{2}/i.test(after);
 }
 
 function hasNoOtherLabel(match: TextMatch): boolean {

@@ -2,12 +2,19 @@ import { createFindings, type Finding } from '../finding';
 import { isCommonWord } from '../names/lexicon';
 import { defineField, findFieldValues } from '../text/labels';
 import type { Page } from '../text/page';
+import { getNextLine } from '../text/paragraphs';
 import { findMatches, type TextMatch } from '../text/patterns';
 import { extendWrappedValue } from '../text/wrapping';
 
-// Engines sometimes put a space beside the @ or a full stop.
-const CANDIDATE_PATTERN =
-  /(?<![^\s<>()[\]"'“‘=:,;|])(?:\w+[._+-]\n|[a-z\d]+\. (?=[a-z\d]+@))?[^\s@<>()[\]"'“‘=:,;|]+(?:'\w+)?(?:@|\s?@ ?(?=[\w-]+\.(?:com|org|net|edu)\b))[^\s@<>()[\]"'”,;:]*(?: ?\.? ?(?:com|org|net|edu)\b)?/g;
+const CHARACTER = String.raw`[^\s@<>()[\]"'“”‘=:,;|]`;
+// The start of a mailbox may be on the line above, or behind a misread space.
+const MAILBOX_START = String.raw`\w[\w.]*[._+-]\n(?<![^a-z.][a-z]+\.\n)|[a-z\d]+\. (?=[a-z\d]+@)(?<!\w \w+\. )`;
+const MAILBOX = String.raw`(?<!${CHARACTER}|@)(?:${MAILBOX_START})?${CHARACTER}+(?:'\w+)?`;
+const KNOWN_ENDING = String.raw`(?:com|org|net|edu)\b`;
+const AT_SIGN = String.raw`(?:\s?@\s?(?=[\w-]+\.${KNOWN_ENDING})|@)`;
+const DOMAIN = String.raw`${CHARACTER}*(?: ?\.?\s?${KNOWN_ENDING})?(?<![^.]\.|[!?])`;
+const CANDIDATE_PATTERN = new RegExp(MAILBOX + AT_SIGN + DOMAIN, 'g');
+
 const EMAIL_PATTERN = /^[^@]+@[^@]+\.[^@]{2,}$/;
 const MISREAD_EMAIL_PATTERN =
   /\w{2}@(?:(?:[a-z][\w-]*)?(?:\.{2,}|…)|[\w-]{3,} ?com|gmail|outlook)$/i;
@@ -28,20 +35,44 @@ function isDomainTail(head: string, tail: string): boolean {
   return /\.[a-z]{2,}$/.test(tail) || (!isHeadComplete && !isCommonWord(tail));
 }
 
-function isEmail({ text, after }: TextMatch): boolean {
+/** Adds the line above, when a narrow column has broken the mailbox name. */
+function extendMailbox(match: TextMatch): TextMatch {
+  const [{ line, start }] = match.spans;
+  const { above } = line;
+  const isBroken =
+    start === 0 &&
+    above &&
+    getNextLine(above) === line &&
+    above.rect.w >= line.rect.w &&
+    /^[a-z\d]+[._+-][a-z\d._+-]*$/.test(above.text);
+  return isBroken
+    ? {
+        ...match,
+        spans: [
+          { line: above, start: 0, end: above.text.length },
+          ...match.spans,
+        ],
+      }
+    : match;
+}
+
+function isEmail({ text, before, after }: TextMatch): boolean {
+  const isUrlPassword = /:\/\/\S*:$/.test(before);
   const isShellPrompt = /^:[~/]/.test(after);
   return (
     (EMAIL_PATTERN.test(text) || MISREAD_EMAIL_PATTERN.test(text)) &&
     /\w\s?@\s?[\w.]/.test(text) &&
     !NOT_EMAIL_PATTERN.test(text) &&
-    !isShellPrompt
+    !isShellPrompt &&
+    !isUrlPassword
   );
 }
 
 export function findEmails(page: Page): Finding[] {
   const emails = findMatches(page, CANDIDATE_PATTERN)
     .map((match) => extendWrappedValue(match, isDomainTail))
-    .filter(isEmail);
+    .filter(isEmail)
+    .map(extendMailbox);
   return [
     ...createFindings('email', 0.95, emails),
     ...createFindings('email', 0.8, findFieldValues(page, EMAIL_FIELD)),

@@ -2,7 +2,6 @@ import { createFindings, type Finding } from '../finding';
 import { defineField, findFieldValues } from '../text/labels';
 import type { Page } from '../text/page';
 import {
-  countDigits,
   findMatches,
   joinAlternatives,
   type TextMatch,
@@ -28,8 +27,8 @@ const NAMED_DOCUMENT = joinAlternatives(`
   aadhaar, pan, pnr, serial, booking(?: ref(?:erence)?| code)?, record locator`);
 
 const ID_FIELD = defineField(
-  `${NUMBERED_DOCUMENT}[ _](?:id|number|no|nr|#), ${NAMED_DOCUMENT}(?:\\s(?:number|no|nr|id))?`,
-  /(?:[A-Z]{1,4}[ -])?(?=[A-Za-z-]*\d)[A-Za-z\d]+(?:[./-][A-Za-z\d]+| (?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,3})\b)*/,
+  `^id(?=:), ${NUMBERED_DOCUMENT}[ _](?:id|number|no|nr|#), ${NAMED_DOCUMENT}(?:\\s(?:number|no|nr|id))?`,
+  /(?:[A-Z]{1,4}[ -])?(?=[A-Za-z$-]*\d)[A-Za-z$\d]+(?:[./-][A-Za-z\d]+| (?:[A-Z]*\d[A-Z\d]*|[A-Z]{1,3})\b)*/,
 );
 const BIRTH_DATE_FIELD = defineField(
   'date of birth, birth ?date, dob',
@@ -38,7 +37,9 @@ const BIRTH_DATE_FIELD = defineField(
 
 function isIdentifier({ text }: TextMatch): boolean {
   const isDate = /^(?:\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d{2,4})\b/.test(text);
-  return text.length >= 5 && countDigits(text) >= 1 && !isDate;
+  // "$" is otherwise a misread "S".
+  const isPrice = /^\$(?:\d{1,5}$|.*\.)/.test(text);
+  return text.length >= 5 && !isDate && !isPrice;
 }
 
 export function findIdNumbers(page: Page): Finding[] {

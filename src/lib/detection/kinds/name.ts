@@ -1,7 +1,11 @@
 import { getCenter } from '@/lib/geometry/rect';
 import { type Finding, isSpanInFinding } from '../finding';
 import { findNameCandidates, type NameCandidate } from '../names/candidates';
-import { isMidSentence, scoreCues } from '../names/cueEvidence';
+import {
+  isMidSentence,
+  isSentenceSubject,
+  scoreCues,
+} from '../names/cueEvidence';
 import { isListed } from '../names/lexicon';
 import { createNameFieldTest } from '../names/nameFields';
 import { areSimilarWords, getNameWords } from '../names/people';
@@ -15,6 +19,7 @@ import {
 } from '../names/tokens';
 import { isMostlyInside } from '../regions';
 import { createPeerCounter } from '../text/columns';
+import type { TextLine } from '../text/layout';
 import type { Page } from '../text/page';
 import { getNextLine } from '../text/paragraphs';
 import {
@@ -41,13 +46,48 @@ function isOtherLanguage(tokens: Token[]): boolean {
     ({ letterCase, key }) => letterCase === 'lower' && key.length >= 4,
   );
   return (
-    words.length >= 5 && words.filter(isNameLike).length > 0.5 * words.length
+    words.length >= 4 && words.filter(isNameLike).length > 0.5 * words.length
   );
 }
 
 /** Engines read short words into the texture of photos. */
 function isPhotoNoise({ line }: NameCandidate, { pictures }: Page): boolean {
-  return !/[a-z]{5}/i.test(line.text) && isMostlyInside(line.rect, pictures);
+  return (
+    !/[a-z]{4}|[A-Z]{6}/.test(line.text) && isMostlyInside(line.rect, pictures)
+  );
+}
+
+/** Without a photo, an avatar shows the initials of the name beside it. */
+function hasInitialsBadge(candidate: NameCandidate): boolean {
+  const {
+    line,
+    tokens: [first],
+  } = candidate;
+  return (
+    isAtLineStart(candidate) &&
+    (isNameLike(first) || hasClass(first, 'ambiguous')) &&
+    [line.left, line.above, line.below?.left].some(
+      (badge) =>
+        badge &&
+        /^[A-Z]{1,2}$/.test(badge.text) &&
+        badge.text[0] === first.key[0].toUpperCase(),
+    )
+  );
+}
+
+function hasPrice({ right, below }: TextLine): boolean {
+  return [right, below].some((line) => line && /^[$€£]\d/.test(line.text));
+}
+
+/** A capital inside a sentence marks a proper noun, and so does being its subject. */
+function scoreSentenceRole(candidate: NameCandidate): number {
+  const [first] = candidate.tokens;
+  if (first.letterCase !== 'title') return 0;
+  if (isMidSentence(candidate)) return 0.25;
+  return !hasClass(first, 'possibleSurname', 'word') &&
+    isSentenceSubject(candidate)
+    ? 0.15
+    : 0;
 }
 
 function scoreCandidates(
@@ -74,14 +114,14 @@ function scoreCandidates(
       scorePosition(candidate, page);
     if (isFieldValue(candidate)) score += 0.4;
     if (addresseeLines.includes(line) && tokens.length > 1) score += 0.25;
-    if (tokens[0].letterCase === 'title' && isMidSentence(candidate))
-      score += 0.2;
-    if (
-      distrustsUnknownWords &&
-      !tokens.some(({ key }) => isListed('popularNames', key))
-    )
-      score -= 0.25;
+    score += scoreSentenceRole(candidate);
+    if (!tokens.some(({ key }) => isListed('popularNames', key))) {
+      if (distrustsUnknownWords) score -= 0.3;
+      if (hasPrice(line) && !tokens.some((token) => hasClass(token, 'surname')))
+        score -= 0.15;
+    }
     if (isPhotoNoise(candidate, page)) score -= 0.3;
+    if (hasInitialsBadge(candidate)) score += 0.25;
     return { ...candidate, score };
   });
 }
@@ -118,7 +158,11 @@ function addPeerEvidence(
       score += candidate.tokens.some(isNameLike) ? 0.6 : 0.3;
     if (sureNames.some((name) => areListedTogether(name, candidate)))
       score += 0.3;
-    if (isRowTitle(candidate))
+    const isPlainWord =
+      score < 0.4 &&
+      candidate.tokens.length === 1 &&
+      hasClass(candidate.tokens[0], 'possibleSurname');
+    if (isRowTitle(candidate) && !isPlainWord)
       score += 0.15 * Math.min(countPeers(candidate), 2);
     return { ...candidate, score };
   });

@@ -12,15 +12,18 @@ const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 
 const START = String.raw`(?<![\w$€£¥₹#/=+]|\d[.,:]|\w-)\(?(?:\+ ?)?\(?`;
-const DIGITS = String.raw`\d+(?:(?:[ .–-]| ?[-/] | ?\(|\)[ -]?)\d+)*`;
+const DIGITS = String.raw`\d+(?:(?:[ .–-]| ?[-/] |(?<=\b0\d{2,4})/| ?\(|\)[ -]?)\d+)*`;
 const END = String.raw`(?![\w%°]|[:,/]\d)`;
 const ONE_LINE_PATTERN = new RegExp(START + DIGITS + END, 'g');
 const WRAPPED_PATTERN = new RegExp(
   `${START}${DIGITS}[)-]?\\n\\(?${DIGITS}${END}`,
   'g',
 );
+// Finds a number whose run of digits goes on into another number.
+const HYPHENATED_PATTERN =
+  /(?<![\w-])\(?\d{3}(?:\) ?|[.-])\d{3}[.-]\d{4}(?![\w-])/g;
 const FUSED_PATTERN = new RegExp(
-  `(?:tel|phone|mobile|cell|fax)[=-]?(\\+?${DIGITS})`,
+  `(?:tel|phone|mobile|cell|fax)(?:[=-]| ?#)?(\\+?${DIGITS})`,
   'gi',
 );
 
@@ -32,7 +35,7 @@ const OTHER_NUMBER_PATTERNS = {
   version: /^\(?\d+(?:\.\d+)*\.\d(?:\D|$)|^\(?\d\.\d\d?\./,
   ipAddress: /^\d{1,3}(?:\.\d{1,3}){3}$/,
   thousands: /^[1-9]\d?(?:[ .]\d{3}){2}$/,
-  scale: /^(?:[1-9]?\d )+\d+$|(?:\b\d ){3}/,
+  singleDigits: /(?:\b\d ){3}/,
   round: /^[0 ]+$|^\d{1,4}0{5,}$/,
 };
 
@@ -48,6 +51,15 @@ const OTHER_LABEL_PATTERN = new RegExp(
 const UNIT_PATTERN =
   /^ ?(?:[€$£]|(?:[kmg]i?b|bytes|ms|km|kr|eur|usd|views|likes|points|steps)\b)/i;
 
+/** The labels of a chart's axis or a calendar's week rise in equal steps. */
+function isScale(text: string): boolean {
+  const [first, second, ...rest] = text.split(' ').map(Number);
+  const step = second - first;
+  return (
+    rest.length >= 2 && rest[0] === second + step && rest[1] === rest[0] + step
+  );
+}
+
 function isPhone(match: TextMatch): boolean {
   const { text, after } = match;
   const digitCount = countDigits(text);
@@ -57,6 +69,7 @@ function isPhone(match: TextMatch): boolean {
     !Object.values(OTHER_NUMBER_PATTERNS).some((pattern) =>
       pattern.test(text.replace('\n', ' ')),
     ) &&
+    !isScale(text) &&
     !UNIT_PATTERN.test(after) &&
     (text.startsWith('+') || !OTHER_LABEL_PATTERN.test(getLabelText(match)))
   );
@@ -82,6 +95,7 @@ export function findPhones(page: Page): Finding[] {
   return [
     ...findMatches(page, WRAPPED_PATTERN).filter(isWrapped),
     ...findMatches(page, ONE_LINE_PATTERN),
+    ...findMatches(page, HYPHENATED_PATTERN),
     ...findMatches(page, FUSED_PATTERN),
   ]
     .filter(isPhone)

@@ -7,6 +7,9 @@ import { padRect } from '../text/boxes';
 import type { Page } from '../text/page';
 import { isAtLineStart } from '../text/spans';
 
+// Beside a doubtful name, a photo is more likely to show a product.
+const MIN_OWNER_CONFIDENCE = 0.55;
+
 /** Whether two pictures are the same size and in one row or column. */
 function areSiblings(a: Rect, b: Rect): boolean {
   const tolerance = 0.1 * a.w;
@@ -24,9 +27,11 @@ export function detectPictures(
   const { faces, pictures, codes } = page;
   const photos = pictures.filter((picture) => !isMostlyInside(picture, faces));
   const owners = new Map<Rect, string>();
-  for (const { spans, personKey } of findings) {
+  for (const { spans, personKey, confidence } of findings) {
     if (personKey === null || !isAtLineStart(spans[0])) continue;
-    const avatar = findAdjacentAvatar(spans[0], [...faces, ...photos]);
+    const candidates =
+      confidence >= MIN_OWNER_CONFIDENCE ? [...faces, ...photos] : faces;
+    const avatar = findAdjacentAvatar(spans[0], candidates);
     if (avatar && !owners.has(avatar)) owners.set(avatar, personKey);
   }
   const portraits = [...faces, ...owners.keys()];

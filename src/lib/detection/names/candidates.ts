@@ -1,8 +1,8 @@
 import { isCalendarWord } from '../text/dates';
-import { fillsLine, type TextSpan } from '../text/spans';
+import { fillsLine, getTextAfter, type TextSpan } from '../text/spans';
 import { isDictionaryWord, isListed, isPlace } from './lexicon';
 import { hasClass, isNameLike, type Token } from './tokens';
-import { NAME_PARTICLES } from './vocabulary';
+import { CONTACT_LABELS, NAME_PARTICLES } from './vocabulary';
 
 /** Adjacent words that could be one name. */
 export interface NameCandidate extends TextSpan {
@@ -46,10 +46,19 @@ function isParticle(token: Token | undefined): boolean {
   );
 }
 
+/** People save a second number as "Anna Work". */
+function isContactLabel({ key }: Token, previous: Token | undefined): boolean {
+  return (
+    CONTACT_LABELS.has(key) &&
+    previous !== undefined &&
+    isListed('popularNames', previous.key)
+  );
+}
+
 /** Splits `tokens` into the runs of adjacent ones that pass `isMember`. */
 function findRuns(
   tokens: Token[],
-  isMember: (token: Token) => boolean,
+  isMember: (token: Token, index: number) => boolean,
 ): Token[][] {
   const runs: Token[][] = [];
   let previous: Token | undefined;
@@ -89,6 +98,7 @@ function canStartName(token: Token, next: Token | undefined): boolean {
   ) {
     return !(
       next &&
+      getGapText(token, next) === ' ' &&
       isListed('popularNames', next.key) &&
       isDictionaryWord(token.key)
     );
@@ -116,7 +126,13 @@ function canContinueName(
       !isCalendarWord(token.key)
     );
   }
-  return !hasClass(token, 'stopWord');
+  // Many East Asian names are spelled like "an", "he" and "so".
+  const isShortName =
+    token.key.length === 2 &&
+    token.letterCase === 'title' &&
+    isNameLike(previous) &&
+    getTextAfter(token) === '';
+  return isShortName || !hasClass(token, 'stopWord');
 }
 
 function createCandidate(
@@ -143,6 +159,13 @@ function createCandidate(
   };
 }
 
+function isBlockHeading({ line, start }: Token): boolean {
+  return (
+    start === 0 &&
+    (!line.above || line.baseline - line.above.baseline > 3 * line.capHeight)
+  );
+}
+
 function splitPhrase(phrase: Token[]): NameCandidate[] {
   const candidates: NameCandidate[] = [];
   for (let from = 0; from < phrase.length; from++) {
@@ -165,7 +188,7 @@ function splitPhrase(phrase: Token[]): NameCandidate[] {
     );
   return couldBeDisplayName &&
     hasClass(phrase[0], 'word') &&
-    phrase[0].start === 0
+    isBlockHeading(phrase[0])
     ? [...candidates, createCandidate(phrase, 0, 2)]
     : candidates;
 }
@@ -174,11 +197,20 @@ function splitPhrase(phrase: Token[]): NameCandidate[] {
 export function findNameCandidates(tokens: Token[]): NameCandidate[] {
   const capitalized = findRuns(
     tokens,
-    (token) => token.letterCase !== 'lower' || isParticle(token),
+    (token, index) =>
+      (token.letterCase !== 'lower' || isParticle(token)) &&
+      !isContactLabel(token, tokens[index - 1]),
   );
+  const isSurnameOfPair = (token: Token): boolean =>
+    tokens.length === 2 &&
+    token === tokens[1] &&
+    isNameLike(tokens[0]) &&
+    isListed('surnames', token.key);
   const lowerCase = findRuns(
     tokens,
-    (token) => token.letterCase === 'lower' && isNameLike(token),
+    (token) =>
+      token.letterCase === 'lower' &&
+      (isNameLike(token) || isSurnameOfPair(token)),
   );
   return [
     ...capitalized.flatMap(splitPhrase),

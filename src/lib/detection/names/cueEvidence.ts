@@ -34,8 +34,8 @@ const PREFIX_CUES: [RegExp, number][] = [
   ],
   [
     createPrefixPattern(`
-      \\w+(?:ed|en|t)\\sby, (?:reply|repli|assign|talk|spoke|speak|sent|thank)\\w*\\sto,
-      (?:from|to)(?=:), with, tell, told, ask, asked, call, called, text, ping, message,
+      (?!sort|power)\\w+(?:ed|en|t)\\sby, (?:reply|repli|assign|talk|spoke|speak|sent|thank)\\w*\\sto,
+      (?:from|to)(?=:), with, w/, (?:hi|hello)\\sto, tell, told, ask, asked, call, called, text, ping, message,
       meet, met, invited?, added, copy, paid, pay, saw, remind, contact, ran\\sinto,
       i['’]m, i\\sam, it['’]s, this\\sis, friend, brother, sister, son, daughter, wife,
       husband, colleague, proud\\sof, kudos\\sto, boss, driver, coach`),
@@ -65,7 +65,10 @@ const SUFFIX_CUES: [RegExp, number][] = [
     /^['’]s (?:i?phone|ipad|i?mac|airpods|pixel|galaxy|laptop|pc\b|birthday)/i,
     0.35,
   ],
-  [/^, [2-7]\d$/, 0.3],
+  // An age.
+  [/^, [2-7]\d\n/, 0.3],
+  // Models and versions.
+  [/^ v?\d+(?:\.\d|[A-Za-z]{2,}\b(?<![ap]m|mo|min|hr))/, -0.2],
   [/^['’]s\b|^,? (?:can|could|do|did|are|will|have) you\b/, 0.2],
 ];
 
@@ -97,5 +100,13 @@ export function scoreCues(span: TextSpan): number {
 
 /** Only a proper noun is capitalised after a lower-case word. */
 export function isMidSentence(span: TextSpan): boolean {
-  return /(?:^|\s)[a-z']{2,},?\s$/.test(getPrecedingText(span));
+  return /(?:^|\s)(?:[a-z']{2,},?|Is|Was|Has|Did|Does|Can|Could|If|When|And|But)\s$/.test(
+    getPrecedingText(span),
+  );
+}
+
+export function isSentenceSubject(span: TextSpan): boolean {
+  return /^ (?:[a-z]+ed|is|was|has|had|will|can|just|and|gave|made|took|got|went|came) /.test(
+    getTextAfter(span),
+  );
 }

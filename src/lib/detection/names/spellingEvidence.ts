@@ -14,10 +14,12 @@ const SINGLE_WORD_SCORES: Partial<Record<Token['wordClass'], number>> = {
   possibleSurname: 0.03,
 };
 
-function scoreSingleWord({ key, wordClass, letterCase }: Token): number {
+function scoreSingleWord({ text, key, wordClass, letterCase }: Token): number {
   let score = SINGLE_WORD_SCORES[wordClass] ?? -1;
   if (wordClass === 'givenName' && isListed('popularNames', key)) score += 0.2;
+  else if (wordClass === 'givenName' && key.length >= 5) score += 0.05;
   if (wordClass === 'ambiguous' && isListed('classicNames', key)) score += 0.15;
+  if (/[À-ɏ]/.test(text) && key.length > 3) score += 0.15;
   // Icons and photos are misread as short words, and acronyms are short too.
   if (key.length <= 2) return score - (letterCase === 'title' ? 0.35 : 1);
   if (letterCase === 'upper') return score - (key.length <= 4 ? 0.4 : 0.15);
@@ -35,7 +37,10 @@ function scoreFullName(tokens: Token[]): number {
     const hasFullStop = tokens.some(
       (token) => token !== first && getTextAfter(token).startsWith('.'),
     );
-    return scoreSingleWord(first) + (hasFullStop ? 0.3 : 0.05);
+    const score = scoreSingleWord(first) + (hasFullStop ? 0.3 : 0.05);
+    const isInitialAndSurname =
+      hasFullStop && first !== tokens[0] && isListed('surnames', first.key);
+    return isInitialAndSurname ? Math.max(score, 0.55) : score;
   }
   const hasListedName = words.some(
     (token) => token.key.length >= 3 && hasClass(token, 'givenName', 'surname'),
@@ -43,18 +48,18 @@ function scoreFullName(tokens: Token[]): number {
   if (hasClass(first, 'word')) return isNameLike(rest[0]) ? 0 : -0.2;
   if (hasClass(first, 'givenName')) {
     if (rest.some(isNameLike)) return hasListedName ? 0.85 : 0.55;
-    return (
-      scoreSingleWord({ ...first, letterCase: 'title' }) +
-      (hasClass(rest[0], 'word') ? -0.1 : 0.15)
-    );
+    const score = scoreSingleWord({ ...first, letterCase: 'title' });
+    if (isListed('surnames', rest[0].key)) return score + 0.25;
+    return score + (hasClass(rest[0], 'word') ? -0.1 : 0.08);
   }
   if (hasClass(first, 'ambiguous')) {
     if (rest.some(isNameLike)) return 0.7;
     if (hasClass(rest[0], 'word')) return 0.1;
-    return rest.every(({ key }) => isListed('surnames', key)) ? 0.45 : 0.3;
+    return rest.every(({ key }) => isListed('surnames', key)) ? 0.5 : 0.3;
   }
   if (words.filter(isNameLike).length >= 2) return hasListedName ? 0.7 : 0.5;
   if (hasListedName) return 0.45;
+  if (isNameLike(first) && isListed('surnames', rest[0].key)) return 0.38;
   return words.some(isNameLike) ? 0.3 : 0.1;
 }
 
@@ -62,7 +67,7 @@ function isNonPerson(candidate: NameCandidate): boolean {
   const { tokens, leadingTokens, trailingTokens } = candidate;
   const last = tokens[tokens.length - 1];
   const isSurname =
-    hasClass(tokens[0], 'givenName', 'unknown', 'ambiguous') &&
+    (hasClass(tokens[0], 'ambiguous') || !isCommonWord(tokens[0].key)) &&
     isListed('surnames', last.key);
   return (
     (tokens.length > 1 && NON_PERSON_SUFFIXES.has(last.key) && !isSurname) ||

@@ -2,12 +2,7 @@ import { isCalendarWord } from '../text/dates';
 import { foldText } from '../text/folding';
 import type { TextLine } from '../text/layout';
 import type { TextSpan } from '../text/spans';
-import {
-  classifyWord,
-  isDictionaryWord,
-  isListed,
-  type WordClass,
-} from './lexicon';
+import { classifyWord, isDictionaryWord, type WordClass } from './lexicon';
 
 /** One word of a line, without its punctuation or possessive ending. */
 export interface Token extends TextSpan {
@@ -39,7 +34,7 @@ function classifyToken(text: string): Token['wordClass'] {
       ? 'word'
       : 'ambiguous';
   if (
-    /[a-z][A-Z]/.test(
+    /[a-z][A-Z]|^[A-NP-Z][A-Z]+[a-z]/.test(
       text.replace(/\b(?:Ma?c|D[aeiu]|L[ae]|Van|Fitz)(?=[A-Z])/g, ''),
     )
   )
@@ -65,7 +60,12 @@ function classifyHyphenated(text: string, key: string): WordClass {
   if (hasWordTail) return 'word';
   if (best === 'givenName' || best === 'surname') return best;
   if (
-    !key.split('-').every((part) => part.length === 1 || isDictionaryWord(part))
+    !key
+      .split('-')
+      .every(
+        (part) =>
+          /^(?:.|pre|non|multi|anti)$/.test(part) || isDictionaryWord(part),
+      )
   )
     return 'unknown';
   return classes.includes('word') || classes.includes('stopWord')
@@ -84,9 +84,7 @@ function getLetterCase(text: string): Token['letterCase'] {
 /** Engines read a sans-serif "I" as "l". Few non-words start with a real "l". */
 function restoreCapitalI(text: string): string {
   const isMisread =
-    /^l[a-zà-ž]{2,9}$/.test(text) &&
-    !isDictionaryWord(text) &&
-    !isListed('givenNames', text);
+    /^l[a-zà-ž]{2,9}$/.test(text) && classifyWord(text) === 'unknown';
   return isMisread ? `I${text.slice(1)}` : text;
 }
 

@@ -10,7 +10,7 @@ export const INTERFACE_WORDS = createWordSet(`
   fwd fyi gif haha hashtag hmm http https idk inbox info init ios ipad iphone ipsum
   json lol login logout lorem maps meetup menu misc mod nope offline okay omg
   online oops param pic playlist pls plugin podcast popup prev pro promo qty readme
-  repo screenshot selfie setup signup spam standup sync tech thx todo ultra
+  repo sans screenshot selfie serif setup signup spam standup sync tech thx todo ultra
   unread upload url username util vegan via webcam website widget wifi wiki yay
   yeah yep yoga yup`);
 
@@ -28,6 +28,8 @@ export const STOP_WORDS = createWordSet(`
 export const NAME_PARTICLES = createWordSet(`
   af al ben bin bint binti da dal das de degli del della den der di do dos du e el
   ibn la las le los ter van von y zu`);
+
+export const CONTACT_LABELS = createWordSet('cell mobile office old work');
 
 /** A capitalised phrase that ends in one of these is a place, a firm or a thing. */
 export const NON_PERSON_SUFFIXES = createWordSet(`

@@ -21,7 +21,7 @@ import {
   runAndDispose,
   toSkRect,
 } from '@/lib/skia/images';
-import { isMostlyInside, removeNestedRects } from '../regions';
+import { isMostlyInside, removeFragments } from '../regions';
 import { type Bitmap, computeGradients } from './bitmap';
 import { findCodeRegions } from './codeRegions';
 import { findComponents } from './components';
@@ -108,8 +108,11 @@ function analyzeDecodedImage(image: SkImage): ImageAnalysis {
     FilterMode.Nearest,
   );
   const scale = bitmap.width / bounds.w;
-  const mapToSource = (rect: Rect): Rect =>
-    roundRectOutward(mapRect(rect, getFullRect(bitmap), bounds));
+  // An edge lies anywhere between the sample that shows it and the one before.
+  const mapToSource = ({ x, y, w, h }: Rect): Rect =>
+    roundRectOutward(
+      mapRect({ x: x - 0.5, y: y - 0.5, w, h }, getFullRect(bitmap), bounds),
+    );
   const gradients = computeGradients(bitmap);
   const outlines = findComponents(gradients, bitmap, MIN_OUTLINE_GRADIENT);
 
@@ -119,7 +122,7 @@ function analyzeDecodedImage(image: SkImage): ImageAnalysis {
     MIN_CODE_HEIGHT * scale,
   );
   const selectCodes = (isCertain: boolean): Rect[] =>
-    removeNestedRects(
+    removeFragments(
       codeRegions
         .filter((region) => region.isCertain === isCertain)
         .map(({ rect }) => mapToSource(rect)),

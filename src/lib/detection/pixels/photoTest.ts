@@ -14,7 +14,7 @@ export function isShaded(gradient: number): boolean {
 }
 
 /** Pixel indices on a grid over the ellipse inscribed in `rect`. */
-function sampleEllipse(rect: Rect, width: number): number[] {
+export function sampleEllipse(rect: Rect, width: number): number[] {
   'worklet';
   const stepX = Math.ceil(rect.w / SAMPLES_PER_SIDE);
   const stepY = Math.ceil(rect.h / SAMPLES_PER_SIDE);
@@ -51,7 +51,7 @@ function sampleBorder(
 }
 
 /** One of `samples` that has their commonest colour. */
-function findDominantSample(
+export function findDominantSample(
   pixels: Bitmap['pixels'],
   samples: number[],
 ): number {

@@ -1,6 +1,6 @@
-import { getArea, getCoveredRatio } from '@/lib/geometry/rect';
+import { getCoveredRatio } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { getElongation } from '../regions';
+import { getElongation, isFragmentOf, removeFragments } from '../regions';
 import type { Bitmap } from './bitmap';
 import { findComponents } from './components';
 import { isPhotoLike, isShaded } from './photoTest';
@@ -36,24 +36,6 @@ function findShadedRegions(bitmap: Bitmap, gradients: Uint8Array): Rect[] {
 function isSquare(rect: Rect): boolean {
   'worklet';
   return getElongation(rect) <= 1.08;
-}
-
-/** A small square on a far larger picture is an avatar on a wallpaper. */
-function isFragmentOf(rect: Rect, picture: Rect): boolean {
-  'worklet';
-  const isOverlay =
-    getElongation(rect) <= 1.25 && getArea(picture) > 16 * getArea(rect);
-  return getCoveredRatio(rect, picture) > 0.5 && !isOverlay;
-}
-
-function removeFragments(rects: Rect[]): Rect[] {
-  'worklet';
-  return [...rects]
-    .sort((a, b) => getArea(b) - getArea(a))
-    .filter(
-      (rect, index, sorted) =>
-        !sorted.slice(0, index).some((larger) => isFragmentOf(rect, larger)),
-    );
 }
 
 /** Grows a head on a pale backdrop to the faint outline of its avatar. */

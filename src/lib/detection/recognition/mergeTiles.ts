@@ -6,8 +6,12 @@ import {
   translateRect,
 } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import type { Recognition, RecognizedLine } from '@/lib/services/scanner';
-import { isMostlyInside, removeNestedRects } from '../regions';
+import type {
+  Recognition,
+  RecognizedLine,
+  RecognizedWord,
+} from '@/lib/services/scanner';
+import { isMostlyInside, removeFragments } from '../regions';
 
 /** `recognition` is in the pixels of the tile at `rect` of the source. */
 export interface TileRecognition {
@@ -43,7 +47,7 @@ function mergeLines(tiles: TileRecognition[]): RecognizedLine[] {
     linesByTile[tileIndex]
       .flatMap(({ words }) => words)
       .filter(({ rect }) => intersectRects(rect, region));
-  const duplicates = new Set<RecognizedLine['words'][number]>();
+  const duplicates = new Set<RecognizedWord>();
   tiles.forEach(({ rect: tile }, index) => {
     tiles.slice(0, index).forEach(({ rect: otherTile }, otherIndex) => {
       const otherWords = listWordsIn(otherIndex, tile);
@@ -71,16 +75,19 @@ function mergeLines(tiles: TileRecognition[]): RecognizedLine[] {
 /** Combines the tiles of a source of `size`, with each detail once. */
 export function mergeTiles(size: Size, tiles: TileRecognition[]): Recognition {
   const collectRegions = (kind: 'pictures' | 'faces' | 'codes'): Rect[] =>
-    tiles.flatMap(({ rect, recognition }) =>
-      recognition[kind].map((region) => translateRect(region, rect.x, rect.y)),
+    removeFragments(
+      tiles.flatMap(({ rect, recognition }) =>
+        recognition[kind].map((region) =>
+          translateRect(region, rect.x, rect.y),
+        ),
+      ),
     );
   return {
     width: size.width,
     height: size.height,
     lines: mergeLines(tiles),
-    // An avatar on a banner photo is a picture inside a picture, so all stay.
     pictures: collectRegions('pictures'),
-    faces: removeNestedRects(collectRegions('faces')),
-    codes: removeNestedRects(collectRegions('codes')),
+    faces: collectRegions('faces'),
+    codes: collectRegions('codes'),
   };
 }

@@ -12,6 +12,8 @@ import { getCharacterInterval } from './glyphMetrics';
 import { getSpanWords, type TextSpan } from './spans';
 
 const PADDING_RATIO = 0.04;
+// In pixels: engines box the dark core of small text, without its soft edge.
+const ANTI_ALIASING_MARGIN = 1.5;
 
 // Room for accents, descenders and overhanging glyphs, in cap heights.
 const ACCENT_MARGIN = 0.4;
@@ -49,6 +51,7 @@ export function getTextBox(span: TextSpan): Rect {
   const { baseline, capHeight } = span.line;
   return getBounds([
     padRect(ink),
+    inflateRect(ink, ANTI_ALIASING_MARGIN, ANTI_ALIASING_MARGIN),
     createRectFromEdges(
       ink.x - SIDE_MARGIN * capHeight,
       baseline - (1 + ACCENT_MARGIN) * capHeight,

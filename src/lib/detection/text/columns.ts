@@ -30,7 +30,7 @@ function measureSpan(span: TextSpan) {
   return { line: span.line, left: getInkBox(span).x, capHeight };
 }
 
-/** Returns a counter of the `rows` that start where a span does, in its text size. */
+/** Returns a counter of the `rows` that share a span's text size and its column or row. */
 export function createPeerCounter(
   rows: TextSpan[],
 ): (span: TextSpan) => number {
@@ -40,7 +40,11 @@ export function createPeerCounter(
     return peers.filter(
       (peer) =>
         peer.line !== line &&
-        Math.abs(peer.left - left) <= MAX_EDGE_OFFSET * capHeight &&
+        Math.min(
+          Math.abs(peer.left - left),
+          Math.abs(peer.line.baseline - line.baseline),
+        ) <=
+          MAX_EDGE_OFFSET * capHeight &&
         Math.abs(peer.capHeight - capHeight) <= MAX_SIZE_DIFFERENCE * capHeight,
     ).length;
   };

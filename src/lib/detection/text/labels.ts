@@ -54,7 +54,7 @@ function listValueLines(label: TextLine): TextLine[] {
 }
 
 function getIconLength({ text }: TextLine): number {
-  return /^[^\w+]{1,2} /.exec(text)?.[0].length ?? 0;
+  return /^(?:[^\w+]{1,2}|[a-z]) /.exec(text)?.[0].length ?? 0;
 }
 
 /** The values of `field`: each fused to its label, after it, beside it or below it. */

@@ -62,7 +62,7 @@ export function mergeSpans(spans: TextSpan[]): TextSpan[] {
       end: Math.max(end, span.end),
     });
   }
-  return [...spanByLine.values()].sort(
-    (a, b) => a.line.baseline - b.line.baseline,
+  return [...spanByLine.values()].sort(({ line: a }, { line: b }) =>
+    Math.trunc((a.baseline - b.baseline) / a.capHeight),
   );
 }
