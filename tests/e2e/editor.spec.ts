@@ -157,6 +157,8 @@ for (const style of ['Solid', 'Blur', 'Pixelate']) {
   test(`the rotated canvas and the export agree on ${style}`, async ({
     app,
   }) => {
+    // Suggestions from the check on Export would be drawn on the canvas.
+    await app.setSwitches({ scanner: 'fail' });
     await app.drawArea(SECRET_AREA);
     await app.selectOption(style);
     await app.pressButton('Rotate 90°');

@@ -97,10 +97,8 @@ export function createEditorActions(
 
   function hideAllSuggestions(): void {
     const details = listVisibleDetails(draft);
-    const slotCount = countFreeSlots(
-      planStore.getState().plan,
-      draft.redactions.length,
-    );
+    const { plan } = planStore.getState();
+    const slotCount = countFreeSlots(plan, draft.redactions.length);
     if (slotCount === 0) return openPaywall('redactions');
     hideSuggestions(selectMostConfident(details, slotCount));
     if (details.length > slotCount) {
@@ -111,7 +109,7 @@ export function createEditorActions(
       );
       showToast(
         'caution',
-        `Hid ${slotCount}. ${remainder} visible on the free plan.`,
+        `${remainder} visible. The free plan hides up to ${plan.redactionsPerDraft}.`,
       );
     }
   }

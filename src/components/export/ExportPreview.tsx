@@ -1,7 +1,14 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText, IconButton, MeasuredView, Touchable } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  IconButton,
+  MeasuredView,
+  Sheet,
+  Touchable,
+} from '@/components/ui';
 import { formatPixelSize } from '@/lib/copy/counts';
 import type { ExportFile } from '@/lib/drafts/exportFiles';
 import { clampValue } from '@/lib/geometry/rect';
@@ -10,13 +17,14 @@ import { usePlan } from '@/lib/stores/context';
 import type { ExportSession } from './useExport';
 
 // In dp: the header, the details check, the size line and the footer.
-const SURROUNDING_HEIGHT = 440;
+const SURROUNDING_HEIGHT = 400;
 const AD_HEIGHT = 62;
 const MIN_PREVIEW_WIDTH = 110;
 
 interface ExportPreviewProps {
   file: ExportFile;
   session: ExportSession;
+  onEnlarge: () => void;
 }
 
 function PageSelector({
@@ -46,17 +54,34 @@ function PageSelector({
   );
 }
 
-/** Shows the exported file itself, whole or at full width. */
+function FileImage({
+  file,
+  width,
+}: {
+  file: ExportFile;
+  width: number;
+}): ReactNode {
+  return (
+    <Image
+      source={{ uri: file.uri }}
+      accessibilityLabel="Export preview"
+      cachePolicy="none"
+      style={{ width, height: (width * file.height) / file.width }}
+    />
+  );
+}
+
+/** Shows the exported file itself. */
 export function ExportPreview({
   file,
   session,
+  onEnlarge,
 }: ExportPreviewProps): ReactNode {
-  const [isEnlarged, setIsEnlarged] = useState(false);
   const fitHeight =
     useWindowDimensions().height -
     SURROUNDING_HEIGHT -
     (usePlan().hasAds ? AD_HEIGHT : 0);
-  const aspectRatio = file.width / file.height;
+  const fitWidth = (fitHeight * file.width) / file.height;
   return (
     <View className="gap-2">
       {session.pageCount > 1 && <PageSelector {...session} />}
@@ -65,36 +90,43 @@ export function ExportPreview({
           {formatPixelSize(file)}
         </AppText>
         <AppText aria-hidden variant="detail" tone="secondary">
-          {isEnlarged ? 'Tap to fit' : 'Tap to enlarge'}
+          Tap to enlarge
         </AppText>
       </View>
       <MeasuredView className="rounded-block bg-surface-raised">
-        {(available) => {
-          const width = isEnlarged
-            ? available.width
-            : clampValue(
-                fitHeight * aspectRatio,
-                MIN_PREVIEW_WIDTH,
-                available.width,
-              );
-          return (
-            <Touchable
-              aria-label="Enlarge preview"
-              aria-expanded={isEnlarged}
-              className="items-center"
-              pressedScale={1}
-              onPress={() => setIsEnlarged(!isEnlarged)}
-            >
-              <Image
-                source={{ uri: file.uri }}
-                accessibilityLabel="Export preview"
-                cachePolicy="none"
-                style={{ width, height: width / aspectRatio }}
-              />
-            </Touchable>
-          );
-        }}
+        {({ width }) => (
+          <Touchable
+            aria-label="Enlarge preview"
+            className="items-center"
+            pressedScale={1}
+            onPress={onEnlarge}
+          >
+            <FileImage
+              file={file}
+              width={clampValue(fitWidth, MIN_PREVIEW_WIDTH, width)}
+            />
+          </Touchable>
+        )}
       </MeasuredView>
     </View>
+  );
+}
+
+interface EnlargedPreviewProps {
+  file: ExportFile;
+  onClose: () => void;
+}
+
+export function EnlargedPreview({
+  file,
+  onClose,
+}: EnlargedPreviewProps): ReactNode {
+  return (
+    <Sheet title="Preview" height="100%" onClose={onClose}>
+      <MeasuredView>
+        {({ width }) => <FileImage file={file} width={width} />}
+      </MeasuredView>
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
   );
 }

@@ -20,7 +20,7 @@ import type { Draft } from '@/lib/schemas/draft';
 import { usePlan } from '@/lib/stores/context';
 import { DetailsCheck } from './DetailsCheck';
 import { ExportFooter } from './ExportFooter';
-import { ExportPreview } from './ExportPreview';
+import { EnlargedPreview, ExportPreview } from './ExportPreview';
 import { FormatChoice } from './FormatChoice';
 import { useExport } from './useExport';
 
@@ -53,6 +53,7 @@ function OverLimitScreen({ draft }: { draft: Draft }): ReactNode {
 
 function AllowedExportScreen({ draft }: { draft: Draft }): ReactNode {
   const [format, setFormat] = useState<ExportFormat>('single');
+  const [isEnlarged, setIsEnlarged] = useState(false);
   const session = useExport(draft, format);
   const { rendering, file } = session;
 
@@ -91,7 +92,13 @@ function AllowedExportScreen({ draft }: { draft: Draft }): ReactNode {
         />
       }
       footer={<ExportFooter session={session} />}
-      overlay={deniedDialog}
+      overlay={
+        isEnlarged && file ? (
+          <EnlargedPreview file={file} onClose={() => setIsEnlarged(false)} />
+        ) : (
+          deniedDialog
+        )
+      }
     >
       <ScrollBody>
         <DetailsCheck draft={draft} />
@@ -119,7 +126,13 @@ function AllowedExportScreen({ draft }: { draft: Draft }): ReactNode {
             <Pill label="Try again" onPress={session.retryRendering} />
           </Notice>
         )}
-        {file && <ExportPreview file={file} session={session} />}
+        {file && (
+          <ExportPreview
+            file={file}
+            session={session}
+            onEnlarge={() => setIsEnlarged(true)}
+          />
+        )}
       </ScrollBody>
       <AdSlotView />
     </Screen>

@@ -15,7 +15,7 @@ const ERROR_MESSAGES: Record<ImportErrorCause, string> = {
   picker: "The photo picker didn't return your images. Try again.",
   clipboard:
     'There is no image to paste. Copy one, and allow pasting if you are asked.',
-  share: "That share didn't hold an image that Blotshot can read.",
+  incoming: 'No image arrived that Blotshot can read. Try again.',
   storage: 'There is not enough storage. Free some up and try again.',
 };
 

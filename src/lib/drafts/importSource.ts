@@ -13,7 +13,9 @@ export type ImportFailure =
 
 export class ImportError extends Error {
   constructor(readonly failure: ImportFailure) {
-    super(`Import failed: ${JSON.stringify(failure)}`);
+    const header = 'header' in failure ? failure.header : {};
+    const fields = Object.entries({ cause: failure.cause, ...header });
+    super(`Import failed: ${fields.map((field) => field.join('=')).join(' ')}`);
   }
 }
 

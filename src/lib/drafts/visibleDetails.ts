@@ -64,10 +64,9 @@ export function groupByType(suggestions: Suggestion[]): Suggestion[][] {
   return groupSuggestions(suggestions, ({ type }) => type);
 }
 
-/** A suggestion without text, such as a face, is a value of its own. */
+/** A face has no text and a masked text is ambiguous, so each stands alone. */
 export function groupByValue(suggestions: Suggestion[]): Suggestion[][] {
-  return groupSuggestions(
-    suggestions,
-    ({ id, text }) => text?.toLowerCase() ?? id,
+  return groupSuggestions(suggestions, ({ id, text }) =>
+    text && /[\p{L}\d]/u.test(text) ? text.toLowerCase() : id,
   );
 }

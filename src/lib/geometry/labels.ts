@@ -29,9 +29,12 @@ export function chooseLabelSides(
 ): LabelSide[] {
   const obstacles = items.map(({ box }) => box);
   return items.map(({ box, labelSize }) => {
+    const top = box.y - labelSize.height;
+    const bottom = box.y + box.h + labelSize.height;
+    const nearby = obstacles.filter(({ y, h }) => y < bottom && y + h > top);
     const candidates = LABEL_SIDES.map((side) => {
       const rect = getLabelRect(box, labelSize, side);
-      const overlap = obstacles.reduce(
+      const overlap = nearby.reduce(
         (sum, obstacle) => sum + getCoveredRatio(rect, obstacle),
         0,
       );

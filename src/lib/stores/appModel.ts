@@ -67,7 +67,11 @@ export function createAppModel(services: Services): AppModel {
     ]);
     base.lockStore.getState().initializeLock();
     cleanup = base.draftsStore.getState().loadDrafts();
-    cleanup.then(queueInterruptedPick).catch(logFailure);
+    cleanup.then(queueInterruptedPick).catch((error: unknown) => {
+      logFailure(error);
+      // An empty batch tells the user that the images did not arrive.
+      importStore.getState().queueBatch([]);
+    });
   }
 
   return { ...base, scanStore, editorStore, importStore, loadState };

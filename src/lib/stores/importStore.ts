@@ -14,7 +14,7 @@ import type { DraftsStore } from './draftsStore';
 import type { PlanStore } from './planStore';
 import type { UsageStore } from './usageStore';
 
-export type ImportErrorCause = 'picker' | 'clipboard' | 'share' | 'storage';
+export type ImportErrorCause = 'picker' | 'clipboard' | 'incoming' | 'storage';
 
 export interface ImportReport {
   drafts: Draft[];
@@ -150,7 +150,8 @@ export function createImportStore({
         const [images, ...queuedBatches] = get().queuedBatches;
         if (!images || get().phase.name !== 'idle') return;
         set({ queuedBatches });
-        if (images.length === 0) setPhase({ name: 'failed', cause: 'share' });
+        if (images.length === 0)
+          setPhase({ name: 'failed', cause: 'incoming' });
         else if (await beginImport()) await acceptImages(images);
         else discardImages(images);
       },

@@ -5,7 +5,7 @@ import { serveDirectory } from '../../../dev/scripts/staticServer';
 
 export { expect };
 
-/** Every test fails on an uncaught error, or on a request to another origin. */
+/** Every test fails on a crash, an uncaught error or a request to another origin. */
 export const test = base.extend<{ app: AppDriver }>({
   app: async ({ page, context }, provide) => {
     const server = await serveDirectory(WEB_BUILD_DIRECTORY);
@@ -19,6 +19,7 @@ export const test = base.extend<{ app: AppDriver }>({
     await provide(new AppDriver(page, server.url));
     server.close();
     expect(violations).toEqual([]);
+    expect(await page.getByText('Something went wrong').count()).toBe(0);
   },
 });
 

@@ -175,6 +175,7 @@ export function EditorCanvas({
         <SuggestionLabel
           key={marker.suggestion.id}
           marker={marker}
+          frame={frame}
           viewport={viewport}
         />
       ))}

@@ -44,7 +44,7 @@ export function ScanPanel({
     <>
       {draft.scanState === 'none' && (
         <PanelMessage tone="primary">
-          Scan to find names, faces and numbers.
+          Scan to find personal details.
         </PanelMessage>
       )}
       {draft.scanState === 'failed' && (

@@ -72,7 +72,7 @@ export function ReviewSheet({
           </View>
           {groupByValue(ofType).map((occurrences, index) => (
             <ValueRows
-              key={occurrences[0].text ?? occurrences[0].id}
+              key={occurrences.at(-1)!.id}
               index={index}
               occurrences={occurrences}
               actions={actions}
