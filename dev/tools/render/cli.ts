@@ -18,14 +18,10 @@ void runInToolPage<typeof import('./page')>(
   require.resolve('./page'),
   async ({ renderJob }) => {
     for (const { input, output, redactions } of jobs) {
-      try {
+      await reportJobError(input, async () => {
         const png = await renderJob(getInputUrl(input), redactions);
         writeFileSync(output, png, 'base64');
-      } catch (error) {
-        const [message] = (error as Error).message.split('\n    at ');
-        console.error(`${input}: ${message}`);
-        process.exitCode = 1;
-      }
+      });
     }
   },
 );

@@ -11,15 +11,7 @@ void runInToolPage<typeof import('./page')>(
   require.resolve('./page'),
   async ({ findShifts }) => {
     for (const directory of directories) {
-      try {
-        const shifts = await findShifts(
-          listShotPaths(directory).map(getInputUrl),
-        );
-        console.log(JSON.stringify({ folder: directory, shifts }));
-      } catch (error) {
-        console.error(`${directory}: ${String(error).split('\n')[0]}`);
-        process.exitCode = 1;
-      }
-    }
-  },
-);
+await reportJobError(directory, async () => {
+const shifts = await findShifts(listShotPaths(directory).map(getInputUrl));
+console.log(JSON.stringify({ folder: directory, shifts }));
+});}});
