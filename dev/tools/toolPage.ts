@@ -36,7 +36,12 @@ async function bundlePage(
     // The libraries' own web builds, resolved as Expo resolves them.
     alias: { 'react-native': 'react-native-web' },
     resolveExtensions: ['.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
-    external: ['fs', 'path', 'react-native-reanimated', 'react-native-web/Libraries/*'],
+    external: [
+      'fs',
+      'path',
+      'react-native-reanimated',
+      'react-native-web/Libraries/*',
+    ],
     define: { __DEV__: 'false', global: 'globalThis' },
     banner: { js: 'var process = { env: { EXPO_OS: "web" } };' },
     loader: { '.js': 'jsx', '.ttf': 'binary' },

@@ -1,4 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
+import { reportJobError } from '../jobErrors';
 import { getInputUrl, runInToolPage } from '../toolPage';
 
 interface Job {

@@ -1,3 +1,4 @@
+import { reportJobError } from '../jobErrors';
 import { getInputUrl, runInToolPage } from '../toolPage';
 import { listShotPaths } from './cases';
 
