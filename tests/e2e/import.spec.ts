@@ -74,10 +74,13 @@ test('all eight EXIF orientations export upright', async ({ app }) => {
 
 test('the metadata of an unedited JPEG does not reach the export', async ({
   app,
-  context,
 }) => {
+  const exif = {
+    IFD0: { Artist: 'Ilsa Prewitt' },
+    IFD3: { GPSLatitude: '51/1 30/1 0/1' },
+  };
   await app.importIntoEditor(
-    addExif(await captureJpeg(context), 1, 'GPS 51.5N'),
+    await encodeFile(sharp(cornerPng).withExif(exif).jpeg()),
   );
   const { buffer } = await app.exportFile();
   expect(buffer.toString('latin1')).not.toMatch(/Prewitt|exif/i);
