@@ -19,7 +19,11 @@ module.exports = {
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/tests/support/setup.cjs',
   ],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${transformedPackages.join('|')}))`,
   ],

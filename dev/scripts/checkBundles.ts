@@ -10,6 +10,8 @@ const FORBIDDEN_SOURCE =
 // Its presence also proves that paths have the form FORBIDDEN_SOURCE expects.
 const REQUIRED_SOURCE = '/src/lib/services/native/index.ts';
 
+const COMPILED_CLASS = '"bg-surface-page":';
+
 function listBundleFaults(platform: string): string[] {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const bundleName = readdirSync(directory).find((name) =>
@@ -17,9 +19,9 @@ function listBundleFaults(platform: string): string[] {
   )!;
   const bundlePath = path.join(directory, bundleName);
   const { size } = statSync(bundlePath);
-  const sources: string[] = JSON.parse(
+  const { sources, sourcesContent }: Record<string, string[]> = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),
-  ).sources;
+  );
   console.log(
     `${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`,
   );
@@ -29,6 +31,9 @@ function listBundleFaults(platform: string): string[] {
     .map((source) => `contains ${source}`);
   if (!sources.includes(REQUIRED_SOURCE))
     faults.push(`lacks ${REQUIRED_SOURCE}`);
+  if (!sourcesContent.some((code) => code?.includes(COMPILED_CLASS))) {
+    faults.push('lacks the compiled NativeWind styles');
+  }
   if (size > MAX_BUNDLE_BYTES) faults.push(`exceeds ${MAX_BUNDLE_BYTES} bytes`);
   return faults.map((fault) => `The ${platform} bundle ${fault}`);
 }

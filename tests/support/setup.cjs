@@ -3,8 +3,8 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-image', () => ({
-  Image: {
-    clearMemoryCache: jest.fn(async () => true),
-    clearDiskCache: jest.fn(async () => true),
-  },
+  Image: Object.assign(() => null, {
+    clearMemoryCache: async () => true,
+    clearDiskCache: async () => true,
+  }),
 }));

@@ -82,6 +82,7 @@ export function createTestApp(device = createDevice(), switchValues = {}) {
       },
       incomingShares: createEmitter(),
       network: { isOnline: async () => true },
+      systemSettings: { openAppSettings: jest.fn() },
       screenPrivacy: { setProtected: jest.fn(async () => {}) },
       lifecycle: createFakeLifecycle(() => 0),
     },
