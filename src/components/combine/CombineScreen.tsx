@@ -61,6 +61,8 @@ export function CombineScreen({ draft }: { draft: Draft }): ReactNode {
     `Shot ${sourceRefs.indexOf(source) + 1}`;
 
   function applyChanges(changes: Partial<CombineLayout>): void {
+    // The list reports a drop after its animation, which can outlast the screen.
+    if (editorStore.getState().draftId !== draft.id) return;
     setPreviewChanges({});
     const mergeKey = `layout of ${initialDraft.workingImagePath}`;
     editorStore
