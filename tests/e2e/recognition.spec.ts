@@ -56,6 +56,28 @@ for (const [sample, types] of Object.entries(SAMPLE_TYPES)) {
   });
 }
 
+const TOP_TYPES = {
+  bank: 'account address card',
+  terminal: 'email secret secret',
+};
+
+for (const [sample, types] of Object.entries(TOP_TYPES)) {
+  test(`ranks the most sensitive details of the ${sample} sample first`, async ({
+    scanFile,
+  }) => {
+    const suggestions = await scanFile(`dev/samples/${sample}.png`);
+    const topThree = suggestions
+      .sort((a, b) => b.confidence - a.confidence)
+      .slice(0, 3);
+    expect(
+      topThree
+        .map(({ type }) => type)
+        .sort()
+        .join(' '),
+    ).toBe(types);
+  });
+}
+
 const CHAT_THEMES = {
   light: ['#fff', '#e9e9eb', '#111'],
   dark: ['#000', '#26262a', '#eee'],

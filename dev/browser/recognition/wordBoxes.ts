@@ -1,6 +1,10 @@
 import { getMedian } from '@/lib/detection/statistics';
-import { getHorizontalGap } from '@/lib/detection/text/layout';
-import { containsPoint, getBounds, getCenter } from '@/lib/geometry/rect';
+import {
+  containsPoint,
+  createRectFromEdges,
+  getBounds,
+  getCenter,
+} from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
 import type { RecognizedLine } from '@/lib/services/scanner';
 
@@ -8,13 +12,15 @@ import type { RecognizedLine } from '@/lib/services/scanner';
 const MAX_GLYPH_HEIGHT = 2;
 const MAX_CENTER_OFFSET = 1.1;
 
-/** Trims the word boxes that Tesseract has stretched over a nearby border or icon. */
+function selectInside(glyphs: Rect[], rect: Rect): Rect[] {
+  return glyphs.filter((glyph) => containsPoint(rect, getCenter(glyph)));
+}
+
+/** Tesseract stretches some word boxes over a nearby icon, and flattens others. */
 export function fitWordsToGlyphs(
   { words }: RecognizedLine,
   glyphs: Rect[],
 ): RecognizedLine {
-  const selectInside = (candidates: Rect[], rect: Rect): Rect[] =>
-    candidates.filter((glyph) => containsPoint(rect, getCenter(glyph)));
   const bounds = getBounds(words.map(({ rect }) => rect));
   const lineGlyphs = selectInside(glyphs, bounds).filter(
     ({ h }) => h >= bounds.h / 4,
@@ -29,11 +35,34 @@ export function fitWordsToGlyphs(
   );
   return {
     words: words.map(({ text, rect }) => {
-      const { y, w, h } = getBounds(selectInside(letters, rect));
-      const isStretched = w >= 0.6 * rect.w && h < 0.8 * rect.h && h >= height;
-      return { text, rect: isStretched ? { ...rect, y, h } : rect };
+      const { y, w, h } = getBounds(
+        selectInside(letters, { ...bounds, x: rect.x, w: rect.w }),
+      );
+      const isStretched = h < 0.8 * rect.h && h >= height;
+      const isFlattened = rect.h < 0.8 * h;
+      const isMisfitted = w >= 0.6 * rect.w && (isStretched || isFlattened);
+      return { text, rect: isMisfitted ? { ...rect, y, h } : rect };
     }),
   };
+}
+
+function hasUnderscoreBetween(
+  left: Rect,
+  right: Rect,
+  glyphs: Rect[],
+): boolean {
+  const { y, h } = getBounds([left, right]);
+  // Either word's box may include the underscore.
+  const slot = createRectFromEdges(
+    left.x + left.w - h / 2,
+    y + 0.75 * h,
+    right.x + h / 2,
+    y + 1.35 * h,
+  );
+  return selectInside(glyphs, slot).some(
+    (glyph) =>
+      glyph.w >= Math.max(2.5 * glyph.h, 0.35 * h) && glyph.w <= 1.2 * h,
+  );
 }
 
 /** Tesseract often reads an underscore as a space, which splits a handle or key. */
@@ -41,27 +70,13 @@ export function restoreUnderscores(
   { words }: RecognizedLine,
   glyphs: Rect[],
 ): RecognizedLine {
-  const isUnderscoreBetween = (
-    glyph: Rect,
-    left: Rect,
-    right: Rect,
-  ): boolean => {
-    const gap = getHorizontalGap(left, right);
-    const { y, h } = getBounds([left, right]);
-    const slot = { x: left.x + left.w, y: y + 0.75 * h, w: gap, h: 0.6 * h };
-    return (
-      glyph.w >= Math.max(2.5 * glyph.h, 0.4 * h) &&
-      glyph.w <= 1.2 * h &&
-      containsPoint(slot, getCenter(glyph))
-    );
-  };
   return {
     words: words.map(({ text, rect }, index) => {
       const next = words[index + 1];
       const isSplit =
         next &&
         /[a-z\d] [a-z\d]/i.test(`${text} ${next.text}`) &&
-        glyphs.some((glyph) => isUnderscoreBetween(glyph, rect, next.rect));
+        hasUnderscoreBetween(rect, next.rect, glyphs);
       return { text: isSplit ? `${text}_` : text, rect };
     }),
   };

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { getInputUrl, runInToolPage } from '../toolPage';
 import type * as ScanPage from './page';
 
@@ -8,17 +7,15 @@ if (files.length === 0) {
   process.exit(2);
 }
 
-void runInToolPage<typeof ScanPage>(
-  path.join(__dirname, 'page.ts'),
-  async (page) => {
-    for (const file of files) {
-      try {
-        const suggestions = await page.scanImage(getInputUrl(file));
-        console.log(JSON.stringify({ file, suggestions }));
-      } catch (error) {
-        console.error(`${file}: ${String(error).split('\n')[0]}`);
-        process.exitCode = 1;
-      }
+void runInToolPage<typeof ScanPage>(require.resolve('./page'), async (page) => {
+  for (const file of files) {
+    try {
+      const suggestions = await page.scanImage(getInputUrl(file));
+      console.log(JSON.stringify({ file, suggestions }));
+    } catch (error) {
+      const [message] = (error as Error).message.split('\n');
+      console.error(`${file}: ${message.replace('jsHandle.evaluate: ', '')}`);
+      process.exitCode = 1;
     }
-  },
-);
+  }
+});

@@ -19,6 +19,9 @@ export interface Detection {
   personKey: string | null;
 }
 
+/** Names and handles need weights that sum to 0.5, less rounding error. */
+export const MIN_EVIDENCE_SCORE = 0.49;
+
 const MASKED_TYPES: SuggestionType[] = ['card', 'secret', 'code'];
 
 export function createFindings(

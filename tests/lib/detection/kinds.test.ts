@@ -38,6 +38,7 @@ test.each([
   ['username', 'open /home/{jdoe}/notes'],
   ['username', '{mossy_gnome} · 3h'],
   ['username', '{tinyfern} This is lovely|2d 14 likes Reply'],
+  ['username', 'opened last week by {tinyfern}'],
   ['name', '{J. Smith}'],
   ['name', '{Anna van der Berg}'],
   ['name', '~{Marco}'],

@@ -27,7 +27,7 @@ export function findAccounts(page: Page): Finding[] {
   const validIbans = ibans.filter(({ text }) => isIBAN(text));
   return [
     ...createFindings('account', 0.98, validIbans),
-    ...createFindings('account', 0.85, [
+    ...createFindings('account', 0.9, [
       ...ibans,
       ...findMatches(page, WALLET_PATTERN),
     ]),

@@ -1,9 +1,10 @@
-import { type Finding, isSpanInFinding } from '../finding';
+import { type Finding, isSpanInFinding, MIN_EVIDENCE_SCORE } from '../finding';
 import { scoreCues } from '../names/cueEvidence';
 import { containsName, isBrand, isDictionaryWord } from '../names/lexicon';
 import { normalizeHandle } from '../names/people';
 import { scorePosition } from '../names/positionEvidence';
 import { createPeerCounter } from '../text/columns';
+import { endsWithTimestamp, startsWithTimestamp } from '../text/dates';
 import type { TextLine } from '../text/layout';
 import type { Page } from '../text/page';
 import { getNextLine } from '../text/paragraphs';
@@ -13,12 +14,12 @@ import {
   fillsLine,
   getSpanText,
   getTextAfter,
+  getTextBefore,
   isAtLineEnd,
   isAtLineStart,
   type TextSpan,
 } from '../text/spans';
 
-const MIN_SCORE = 0.49;
 const MAX_COMMENT_LINES = 5;
 
 const WORD_PATTERN =
@@ -83,6 +84,15 @@ function hasCommentFooter({ line }: TextSpan): boolean {
   return false;
 }
 
+/** Whether `span` is signed under a text, as in "by jdoe" or "- jdoe 3 May". */
+function isCredit(span: TextSpan): boolean {
+  const before = getTextBefore(span);
+  return (
+    /\bby $/i.test(before) ||
+    (/ [-–—] $/.test(before) && startsWithTimestamp(getTextAfter(span)))
+  );
+}
+
 /** Lists of accounts stack each one's handle and name. */
 function isPairedWithName(span: TextSpan, nameLines: TextLine[]): boolean {
   const { line } = span;
@@ -112,13 +122,15 @@ export function findBareUsernames(
         return [];
       const canBeByline =
         shapeScore >= 0.3 ? isAtLineStart(span) : isByline(span);
-      const isAuthor = canBeByline && hasCommentFooter(span);
+      const isAuthor =
+        (canBeByline && hasCommentFooter(span)) || isCredit(span);
       // A plain word counts only as the author at the head of a comment.
       if (shapeScore < 0 && (!isAuthor || isAtLineEnd(span))) return [];
       const score =
         shapeScore +
         scoreCues(span) +
         scorePosition(span, page) +
+        (endsWithTimestamp(getTextBefore(span)) ? 0.2 : 0) +
         (isAuthor || isPairedWithName(span, nameLines) ? 0.3 : 0);
       return { key: text.toLowerCase(), span, score, canBeByline };
     },
@@ -129,7 +141,7 @@ export function findBareUsernames(
       .filter(({ type }) => type === 'username')
       .map(({ spans }) => spans[0]),
     ...candidates
-      .filter(({ score }) => score >= MIN_SCORE)
+      .filter(({ score }) => score >= MIN_EVIDENCE_SCORE)
       .map(({ span }) => span),
   ];
   const sureKeys = new Set(
@@ -142,7 +154,7 @@ export function findBareUsernames(
       (canBeByline && countPeers(span) >= (score >= 0.3 ? 1 : 2)) ||
       sureSpans.some((sure) => areListedTogether(sure, span));
     const total = score + (hasPeers ? 0.3 : 0) + (sureKeys.has(key) ? 0.4 : 0);
-    return total >= MIN_SCORE
+    return total >= MIN_EVIDENCE_SCORE
       ? [
           {
             type: 'username',

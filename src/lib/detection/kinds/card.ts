@@ -52,11 +52,11 @@ export function findCards(page: Page): Finding[] {
   );
   return [
     ...createFindings('card', 0.99, validNumbers),
-    ...createFindings('card', 0.85, [
+    ...createFindings('card', 0.9, [
       ...groupedNumbers,
       ...findSpacedNumbers(page),
     ]),
-    ...createFindings('card', 0.9, findFieldValues(page, NUMBER_FIELD)),
+    ...createFindings('card', 0.96, findFieldValues(page, NUMBER_FIELD)),
     ...createFindings('card', 0.5, findMatches(page, LAST_DIGITS_PATTERN)),
   ];
 }

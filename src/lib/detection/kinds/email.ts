@@ -19,7 +19,7 @@ const EMAIL_PATTERN = /^[^@]+@[^@]+\.[^@]{2,}$/;
 const MISREAD_EMAIL_PATTERN =
   /\w{2}@(?:(?:[a-z][\w-]*)?(?:\.{2,}|…)|[\w-]{3,} ?com|gmail|outlook)$/i;
 const NOT_EMAIL_PATTERN =
-  /@[\^~v]?\d+(?:\.[\dx]+)+(?:-[\w.]+)?\W*$|@\dx\.|^git@/;
+  /@[\^~v]?[\dlO]+(?:\.[\dlOx]+)+(?:-[\w.]+)?\W*$|@\dx\.|^git@/;
 const COMMON_ENDING_PATTERN = /\.(?:com|org|net|edu|gov|io|co\.\w\w)$/i;
 
 const EMAIL_FIELD = defineField(
@@ -73,8 +73,12 @@ export function findEmails(page: Page): Finding[] {
     .map((match) => extendWrappedValue(match, isDomainTail))
     .filter(isEmail)
     .map(extendMailbox);
+  const completeEmails = emails.filter(({ text }) =>
+    /\.\s?[a-z]{2,}$/i.test(text),
+  );
   return [
-    ...createFindings('email', 0.95, emails),
+    ...createFindings('email', 0.95, completeEmails),
+    ...createFindings('email', 0.6, emails),
     ...createFindings('email', 0.8, findFieldValues(page, EMAIL_FIELD)),
   ];
 }

@@ -10,7 +10,7 @@ import { isRandomText, splitIdentifier } from '../text/randomness';
 import { extendWrappedValue, isOpaqueTail } from '../text/wrapping';
 
 const URL_PATTERN =
-  /(?<![\w@./-])(?:https?: ?\/\/\s?)?(?:(?:[a-z\d][\w-]*\.\n?)+[a-z]{2,}|\w{4,}com)(?::\d+)?\n?[/?][^\s"<>]*/gi;
+  /(?<![\w@./-])(?:https?: ?\/\/\s?(?:[\w.-]+\. )?)?(?:(?:[a-z\d][\w-]*\.\n?)+[a-z]{2,}|\w{4,}com)(?::\d+)?\n?[/?][^\s"<>]*/gi;
 
 const PERSONAL_PATH_PATTERN = new RegExp(
   `/[@~]\\w|/${joinAlternatives(`

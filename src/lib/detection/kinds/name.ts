@@ -1,25 +1,17 @@
 import { getCenter } from '@/lib/geometry/rect';
-import { type Finding, isSpanInFinding } from '../finding';
-import { findNameCandidates, type NameCandidate } from '../names/candidates';
-import {
-  isMidSentence,
-  isSentenceSubject,
-  scoreCues,
-} from '../names/cueEvidence';
+import { type Finding, MIN_EVIDENCE_SCORE } from '../finding';
+import type { NameCandidate } from '../names/candidates';
+import { isMidSentence } from '../names/cueEvidence';
 import { isListed } from '../names/lexicon';
-import { createNameFieldTest } from '../names/nameFields';
 import { areSimilarWords, getNameWords } from '../names/people';
-import { scorePosition } from '../names/positionEvidence';
-import { scoreSpelling } from '../names/spellingEvidence';
+import { scoreCandidates, type ScoredCandidate } from '../names/scoring';
 import {
   hasClass,
   isNameLike,
   type Token,
   tokenizeLine,
 } from '../names/tokens';
-import { isMostlyInside } from '../regions';
 import { createPeerCounter } from '../text/columns';
-import type { TextLine } from '../text/layout';
 import type { Page } from '../text/page';
 import { getNextLine } from '../text/paragraphs';
 import {
@@ -32,99 +24,7 @@ import {
   type TextSpan,
 } from '../text/spans';
 
-interface ScoredCandidate extends NameCandidate {
-  score: number;
-}
-
-// Just under 0.5, so that sums of weights that should reach it do.
-const MIN_SCORE = 0.49;
-const MAX_CONFIDENCE = 0.9;
-
-/** In another language most words are unknown, and that says nothing about one. */
-function isOtherLanguage(tokens: Token[]): boolean {
-  const words = tokens.filter(
-    ({ letterCase, key }) => letterCase === 'lower' && key.length >= 4,
-  );
-  return (
-    words.length >= 4 && words.filter(isNameLike).length > 0.5 * words.length
-  );
-}
-
-/** Engines read short words into the texture of photos. */
-function isPhotoNoise({ line }: NameCandidate, { pictures }: Page): boolean {
-  return (
-    !/[a-z]{4}|[A-Z]{6}/.test(line.text) && isMostlyInside(line.rect, pictures)
-  );
-}
-
-/** Without a photo, an avatar shows the initials of the name beside it. */
-function hasInitialsBadge(candidate: NameCandidate): boolean {
-  const {
-    line,
-    tokens: [first],
-  } = candidate;
-  return (
-    isAtLineStart(candidate) &&
-    (isNameLike(first) || hasClass(first, 'ambiguous')) &&
-    [line.left, line.above, line.below?.left].some(
-      (badge) =>
-        badge &&
-        /^[A-Z]{1,2}$/.test(badge.text) &&
-        badge.text[0] === first.key[0].toUpperCase(),
-    )
-  );
-}
-
-function hasPrice({ right, below }: TextLine): boolean {
-  return [right, below].some((line) => line && /^[$€£]\d/.test(line.text));
-}
-
-/** A capital inside a sentence marks a proper noun, and so does being its subject. */
-function scoreSentenceRole(candidate: NameCandidate): number {
-  const [first] = candidate.tokens;
-  if (first.letterCase !== 'title') return 0;
-  if (isMidSentence(candidate)) return 0.25;
-  return !hasClass(first, 'possibleSurname', 'word') &&
-    isSentenceSubject(candidate)
-    ? 0.15
-    : 0;
-}
-
-function scoreCandidates(
-  page: Page,
-  otherFindings: Finding[],
-): ScoredCandidate[] {
-  const tokensByLine = page.lines.map((line) =>
-    tokenizeLine(line).filter(
-      (token) =>
-        !otherFindings.some((finding) => isSpanInFinding(token, finding)),
-    ),
-  );
-  const distrustsUnknownWords = isOtherLanguage(tokensByLine.flat());
-  const isFieldValue = createNameFieldTest(page);
-  const addresseeLines = otherFindings
-    .filter(({ type, spans }) => type === 'address' && isAtLineStart(spans[0]))
-    .map(({ spans }) => spans[0].line.above);
-
-  return tokensByLine.flatMap(findNameCandidates).map((candidate) => {
-    const { tokens, line } = candidate;
-    let score =
-      scoreSpelling(candidate) +
-      scoreCues(candidate) +
-      scorePosition(candidate, page);
-    if (isFieldValue(candidate)) score += 0.4;
-    if (addresseeLines.includes(line) && tokens.length > 1) score += 0.25;
-    score += scoreSentenceRole(candidate);
-    if (!tokens.some(({ key }) => isListed('popularNames', key))) {
-      if (distrustsUnknownWords) score -= 0.3;
-      if (hasPrice(line) && !tokens.some((token) => hasClass(token, 'surname')))
-        score -= 0.15;
-    }
-    if (isPhotoNoise(candidate, page)) score -= 0.3;
-    if (hasInitialsBadge(candidate)) score += 0.25;
-    return { ...candidate, score };
-  });
-}
+const MAX_CONFIDENCE = 0.88;
 
 function isRowTitle(span: TextSpan): boolean {
   return (
@@ -138,7 +38,9 @@ function addPeerEvidence(
   candidates: ScoredCandidate[],
   knownWords: string[],
 ): ScoredCandidate[] {
-  const sureNames = candidates.filter(({ score }) => score >= MIN_SCORE);
+  const sureNames = candidates.filter(
+    ({ score }) => score >= MIN_EVIDENCE_SCORE,
+  );
   const nameWords = [
     ...new Set([
       ...knownWords,
@@ -209,7 +111,7 @@ export function findNames(
     );
   const knownWords = [...knownNames.flatMap(getNameWords), ...mailboxWords];
   return addPeerEvidence(scoreCandidates(page, otherFindings), knownWords)
-    .filter(({ score }) => score >= MIN_SCORE)
+    .filter(({ score }) => score >= MIN_EVIDENCE_SCORE)
     .map((name) => ({
       type: 'name',
       spans: [name, ...findWrappedPart(name)],

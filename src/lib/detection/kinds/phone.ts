@@ -5,6 +5,7 @@ import {
   countDigits,
   findMatches,
   joinAlternatives,
+  matchesAny,
   type TextMatch,
 } from '../text/patterns';
 
@@ -66,9 +67,7 @@ function isPhone(match: TextMatch): boolean {
   if (digitCount < MIN_DIGIT_COUNT || digitCount > MAX_DIGIT_COUNT)
     return false;
   return (
-    !Object.values(OTHER_NUMBER_PATTERNS).some((pattern) =>
-      pattern.test(text.replace('\n', ' ')),
-    ) &&
+    !matchesAny(OTHER_NUMBER_PATTERNS, text.replace('\n', ' ')) &&
     !isScale(text) &&
     !UNIT_PATTERN.test(after) &&
     (text.startsWith('+') || !OTHER_LABEL_PATTERN.test(getLabelText(match)))

@@ -2,7 +2,7 @@ import { createFindings, type Finding } from '../finding';
 import { isDictionaryWord } from '../names/lexicon';
 import { defineField, findFieldValues, getLabelText } from '../text/labels';
 import type { Page } from '../text/page';
-import { findMatches, type TextMatch } from '../text/patterns';
+import { findMatches, matchesAny, type TextMatch } from '../text/patterns';
 import { isRandomText, splitIdentifier } from '../text/randomness';
 import { getTextAfter } from '../text/spans';
 import { extendWrappedValue, isOpaqueTail } from '../text/wrapping';
@@ -12,8 +12,9 @@ const VENDOR_KEY_PATTERN =
 const URL_PASSWORD_PATTERN = /:\/\/[^\s:/@]*:([^\s/]+)(?=@)/g;
 const PRODUCT_KEY_PATTERN =
   /\b(?=\S*\d[A-Z])[A-Z\d]{4,6}(?:-\n?[A-Z\d]{4,6}){3,}\b/g;
+// With its prefix, when a line break or a misread underscore has cut that off.
 const LONG_TOKEN_PATTERN =
-  /(?<![\w+/@-])(?:[\w-]+[-_]\s)?\w[\w+/@-]{19,}(?:\.[\w-]{8,})*=*/g;
+  /(?<![\w+/@-])(?:[\w-]+[-_]\s|(?<==)[\w-]{1,8} )?\w[\w+/@-]{19,}(?:\.[\w-]{8,})*=*/g;
 // Upper and lower case, a digit and a symbol: what sign-up forms demand.
 const STRONG_PASSWORD_PATTERN =
   /(?<!\S)(?=\S*[a-z]{2})(?=\S*[A-Z])(?=\S*\d)(?=\w+[!#$%&*^](?!!))[\w!#$%&*^]{9,}(?!\S)/g;
@@ -38,33 +39,29 @@ const RECOVERY_PHRASE_FIELD = defineField(
   /[a-z]{3,8}(?:\s[a-z]{3,8}){11,23}\b/,
 );
 
-/** "Password" is also followed by prose, by other labels and by code. */
+// "Password" is also followed by prose, by other labels and by source code.
+const NOT_PASSWORD_PATTERNS = {
+  symbols: /^(?!.*[a-z\d]{2})/i,
+  misreadBullets: /^[eo*•.]+$/,
+  pathOrPlaceholder: /^(?:https?:|[$<{[(~/])/,
+  sourceCode: /\w\(|^(?:string|false|undefined|required)$/i,
+  dateOrTime: /^\d+[:/-]\d\d\b/,
+  email: /@.+\.[a-z]{2,}$/,
+};
+const ASSIGNMENT_PATTERN = /(?:pass\w*|pwd?|secret)["']? ?(is|[:=])\s?["']?$/i;
+const PASSPHRASE_PATTERN = /^\w*[a-z][A-Z#$%&*]|-\w+-/;
+
 function isPassword({ text, before, after }: TextMatch): boolean {
   const value = text.replace(/[.,;:!?)]+$/, '');
-  if (
-    !/[a-z\d]{2}/i.test(value) ||
-    /^(?:https?:|[$<{[(~/])|\w\(|^[eo*•.]+$|^\d+[:/-]\d\d\b/.test(value)
-  ) {
-    return false;
-  }
-  if (/@.+\.[a-z]{2,}$|^(?:string|false|undefined|required)$/i.test(value))
-    return false;
+  if (matchesAny(NOT_PASSWORD_PATTERNS, value)) return false;
   if (/\d/.test(value) || isRandomText(value)) return value.length >= 6;
-  const isAssigned =
-    /(?:pass\w*|pwd?|secret)["']?(?: is| ?[:=])\s?["']?$/i.test(before);
-  const isLastWord = /^["']?(?:\n|$)/.test(after);
-  if (
-    isAssigned &&
-    /[=:]\s?["']?$/.test(before) &&
-    isLastWord &&
-    !text.endsWith(':')
-  )
-    return true;
-  const isPlainWord =
-    splitIdentifier(value).length === 1 && isDictionaryWord(value);
+  const operator = ASSIGNMENT_PATTERN.exec(before)?.[1];
+  const isLastWord = /^["']?(?:\n|$)/.test(after) && !text.endsWith(':');
+  if (splitIdentifier(value).length === 1 && isDictionaryWord(value)) {
+    return isLastWord && (operator === ':' || operator === '=');
+  }
   return (
-    !isPlainWord &&
-    (isAssigned || (isLastWord && /^\w*[a-z][A-Z#$%&*]|-\w+-/.test(value)))
+    operator !== undefined || (isLastWord && PASSPHRASE_PATTERN.test(value))
   );
 }
 

@@ -12,7 +12,7 @@ const MARKED_PATTERNS = {
   discriminator: /\b[a-z][\w.]+#\d{4}\b/gi,
   chatNickname: /(?:^|\d\]? )<[@+ ]?([\w.|^-]{3,30})(?=> \w)/gm,
   shellPrompt:
-    /(?<![\w.@-])[a-z][\w.-]+(?=@[a-z][\w.-]*(?:: ?[~/-]| [~/]| \S+ ?[%$\]]| MINGW))/gi,
+    /(?<![\w.@-])[a-z][\w.-]+(?=@[a-z][\w.@-]*(?:: ?[~/-]| [~/]| \S+ ?[%$\]]| MINGW))/gi,
   paymentAddress: /(?<![\w.@-])[a-z\d][\w.-]{3,}@[a-z]{3,}$/gm,
   remoteLogin: /\b(?:ssh|scp|sftp) (?:\S+ ){0,4}?([a-z][\w.-]+)(?=@)/g,
   homeDirectory: /(?:\/home\/|\/Users\/|\\Users\\)([\w.-]{2,})/g,
@@ -24,7 +24,8 @@ const NOT_USERNAME_PATTERN =
   /^(?:root|git|ubuntu|user|@(?:\d[\d.,]*[a-z]{0,2}|here|channel|everyone|all|media|import|param|returns?|override))$/i;
 
 const USERNAME_FIELD = defineField(
-  `user ?name, user(?=[:=]), handle, nick(?:name)?, screen name, gamertag, (?:login|insta|instagram|ig|snap|discord|telegram)(?=:),
+  `user ?name, user(?=[:=]), handle, nick(?:name)?, screen name, gamertag,
+   (?:login|insta|instagram|ig|snap|discord|telegram)(?=:),
    (?:signed|logged) in as`,
   /[a-z][\w.-]{2,29}(?![\w@:])/i,
 );

@@ -8,6 +8,8 @@ import {
   type TextSpan,
 } from '../text/spans';
 
+const MAX_CUE_LENGTH = 24;
+
 function createPrefixPattern(cues: string): RegExp {
   return new RegExp(`(?:^|[^a-z])${joinAlternatives(cues)}[,:.!]?\\s?$`, 'i');
 }
@@ -34,11 +36,12 @@ const PREFIX_CUES: [RegExp, number][] = [
   ],
   [
     createPrefixPattern(`
-      (?!sort|power)\\w+(?:ed|en|t)\\sby, (?:reply|repli|assign|talk|spoke|speak|sent|thank)\\w*\\sto,
-      (?:from|to)(?=:), with, w/, (?:hi|hello)\\sto, tell, told, ask, asked, call, called, text, ping, message,
-      meet, met, invited?, added, copy, paid, pay, saw, remind, contact, ran\\sinto,
-      i['’]m, i\\sam, it['’]s, this\\sis, friend, brother, sister, son, daughter, wife,
-      husband, colleague, proud\\sof, kudos\\sto, boss, driver, coach`),
+      (?!sort|power)\\w+(?:ed|en|t)\\sby, (?:from|to)(?=:), with, w/,
+      (?:reply|repli|assign|talk|spoke|speak|sent|thank|hi|hello|kudos)\\w*\\sto,
+      tell, told, ask, asked, call, called, text, ping, message, meet, met,
+      invited?, added, copy, paid, pay, saw, remind, contact, i['’]m, i\\sam,
+      it['’]s, this\\sis, friend, brother, sister, son, daughter, wife, husband,
+      colleague, boss, driver, coach`),
     0.25,
   ],
   [
@@ -50,6 +53,7 @@ const PREFIX_CUES: [RegExp, number][] = [
 ];
 
 const SUFFIX_CUES: [RegExp, number][] = [
+  // An email address or a handle.
   [/^,? ?[<(]?[\w.+-]*@\w/, 0.4],
   [
     createSuffixPattern(`
@@ -76,10 +80,11 @@ const SUFFIX_CUES: [RegExp, number][] = [
 function getPrecedingText(span: TextSpan): string {
   const { above } = span.line;
   const runsOn =
-    above && (getNextLine(above) === span.line || above.text.endsWith(','));
-  return `${runsOn && /,$| [a-z]+$/.test(above.text) ? above.text : ''}\n${getTextBefore(span)}`.slice(
-    -24,
-  );
+    above &&
+    (above.text.endsWith(',') ||
+      (getNextLine(above) === span.line && / [a-z]+$/.test(above.text)));
+  const text = `${runsOn ? above.text : ''}\n${getTextBefore(span)}`;
+  return text.slice(-MAX_CUE_LENGTH);
 }
 
 /** How strongly the words around `span` say that it names a person. */
@@ -94,7 +99,9 @@ export function scoreCues(span: TextSpan): number {
       pattern.test(`${after}\n${nextText}`),
     )?.[1] ?? 0;
   const isSpeaker =
-    isAtLineStart(span) && /^: \D/.test(after) && !isAtLineEnd(span);
+    isAtLineStart(span) &&
+    /^: (?!\S*\d\S*$)\D/.test(after) &&
+    !isAtLineEnd(span);
   return prefixScore + suffixScore + (isSpeaker ? 0.25 : 0);
 }
 
@@ -106,7 +113,7 @@ export function isMidSentence(span: TextSpan): boolean {
 }
 
 export function isSentenceSubject(span: TextSpan): boolean {
-  return /^ (?:[a-z]+ed|is|was|has|had|will|can|just|and|gave|made|took|got|went|came) /.test(
+  return /^ (?!as |this )(?:[a-z]+(?:ed|s)|had|will|can|just|and|gave|made|took|got|went|came) /.test(
     getTextAfter(span),
   );
 }

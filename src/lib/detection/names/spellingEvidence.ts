@@ -1,5 +1,5 @@
 import { isCalendarWord } from '../text/dates';
-import { foldText } from '../text/folding';
+import { foldText, hasAccents } from '../text/folding';
 import { getSpanText, getTextAfter, getTextBefore } from '../text/spans';
 import type { NameCandidate } from './candidates';
 import { isBrand, isCommonWord, isListed, isPlace } from './lexicon';
@@ -19,7 +19,7 @@ function scoreSingleWord({ text, key, wordClass, letterCase }: Token): number {
   if (wordClass === 'givenName' && isListed('popularNames', key)) score += 0.2;
   else if (wordClass === 'givenName' && key.length >= 5) score += 0.05;
   if (wordClass === 'ambiguous' && isListed('classicNames', key)) score += 0.15;
-  if (/[À-ɏ]/.test(text) && key.length > 3) score += 0.15;
+  if (hasAccents(text) && key.length > 3) score += 0.15;
   // Icons and photos are misread as short words, and acronyms are short too.
   if (key.length <= 2) return score - (letterCase === 'title' ? 0.35 : 1);
   if (letterCase === 'upper') return score - (key.length <= 4 ? 0.4 : 0.15);
@@ -83,9 +83,10 @@ function isNonPerson(candidate: NameCandidate): boolean {
 function isDate(candidate: NameCandidate): boolean {
   return (
     candidate.tokens.every(({ key }) => isCalendarWord(key)) &&
-    (/(?:\d\w{0,2}\.?|\b(?:in|on|of|since|until|last|next|this)) ?$/.test(
-      getTextBefore(candidate),
-    ) ||
+    (candidate.tokens.length > 1 ||
+      /(?:\d\w{0,2}\.?|\b(?:in|on|of|since|until|last|next|this)) ?$/.test(
+        getTextBefore(candidate),
+      ) ||
       /^[.,]? ?(?:\w{3} )?\d(?!\d?:)/.test(getTextAfter(candidate)))
   );
 }

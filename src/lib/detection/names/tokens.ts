@@ -1,8 +1,13 @@
 import { isCalendarWord } from '../text/dates';
-import { foldText } from '../text/folding';
+import { foldText, hasAccents } from '../text/folding';
 import type { TextLine } from '../text/layout';
 import type { TextSpan } from '../text/spans';
-import { classifyWord, isDictionaryWord, type WordClass } from './lexicon';
+import {
+  classifyWord,
+  isDictionaryWord,
+  isListed,
+  type WordClass,
+} from './lexicon';
 
 /** One word of a line, without its punctuation or possessive ending. */
 export interface Token extends TextSpan {
@@ -24,53 +29,64 @@ const CLASS_PRIORITY: WordClass[] = [
   'possibleSurname',
 ];
 
-function classifyToken(text: string): Token['wordClass'] {
-  if (text.length === 1)
-    return text === text.toLowerCase() ? 'stopWord' : 'initial';
-  if (/['’](?:t|m|re|ve)$/.test(text)) return 'stopWord';
-  const key = foldText(text).replace(/\$/g, 's');
-  if (isCalendarWord(key))
-    return classifyWord(key) === 'word' || /day$/.test(key)
-      ? 'word'
-      : 'ambiguous';
-  if (
-    /[a-z][A-Z]|^[A-NP-Z][A-Z]+[a-z]/.test(
-      text.replace(/\b(?:Ma?c|D[aeiu]|L[ae]|Van|Fitz)(?=[A-Z])/g, ''),
-    )
-  )
-    return 'word';
-  if (/^(?:[od]'|mc)\w{3}/.test(key)) return 'surname';
-  const wordClass = key.includes('-')
-    ? classifyHyphenated(text, key)
-    : classifyWord(key);
-  // With its accents, it is not the English word that it folds to.
-  return wordClass === 'word' && /[À-ɏ]/.test(text) ? 'unknown' : wordClass;
-}
+const CONTRACTION_PATTERN = /['’](?:t|m|re|ve)$/;
+const SURNAME_PREFIX_PATTERN = /^(?:[od]'|mc)\w{3}/;
+// Products have inner capitals. Names have them only after these prefixes.
+const INNER_CAPITAL_PATTERN =
+  /[a-z](?<!\b(?:Ma?c|D[aeiu]|L[ae]|Van|Fitz))[A-Z]|^[A-NP-Z][A-Z]+[a-z]/;
+const WORD_PREFIX_PATTERN = /^(?:.|pre|non|multi|anti)$/i;
 
 /** A hyphenated name is as good as its best part, unless it reads as a phrase. */
 function classifyHyphenated(text: string, key: string): WordClass {
-  if (classifyWord(key.replace(/-/g, '')) === 'word') return 'word';
+  const parts = text.split('-');
+  const isPhrase =
+    classifyWord(key.replace(/-/g, '')) === 'word' ||
+    parts
+      .slice(1)
+      .some((part) => /^[a-z]{4,}$/.test(part) && isDictionaryWord(part));
+  if (isPhrase) return 'word';
   const classes = key.split('-').map(classifyWord);
   const best =
     CLASS_PRIORITY.find((wordClass) => classes.includes(wordClass)) ?? 'word';
-  const hasWordTail = text
-    .split('-')
-    .slice(1)
-    .some((part) => /^[a-z]{4,}$/.test(part) && isDictionaryWord(part));
-  if (hasWordTail) return 'word';
   if (best === 'givenName' || best === 'surname') return best;
-  if (
-    !key
-      .split('-')
-      .every(
-        (part) =>
-          /^(?:.|pre|non|multi|anti)$/.test(part) || isDictionaryWord(part),
-      )
-  )
-    return 'unknown';
-  return classes.includes('word') || classes.includes('stopWord')
-    ? 'word'
-    : best;
+  const hasUnknownPart = parts.some(
+    (part) => !WORD_PREFIX_PATTERN.test(part) && !isDictionaryWord(part),
+  );
+  if (hasUnknownPart) return 'unknown';
+  return classes.every((wordClass) => CLASS_PRIORITY.includes(wordClass))
+    ? best
+    : 'word';
+}
+
+/** Whether `text` is a first name and a surname whose space was not read. */
+function isFusedName(text: string): boolean {
+  const [first, last, ...rest] = text.split(/(?=[A-Z])/).map(foldText);
+  return (
+    last !== undefined &&
+    rest.length === 0 &&
+    classifyWord(first) === 'givenName' &&
+    isListed('surnames', last)
+  );
+}
+
+function classifyToken(text: string): Token['wordClass'] {
+  if (text.length === 1) {
+    return text === text.toLowerCase() ? 'stopWord' : 'initial';
+  }
+  if (CONTRACTION_PATTERN.test(text)) return 'stopWord';
+  if (INNER_CAPITAL_PATTERN.test(text)) {
+    return isFusedName(text) ? 'givenName' : 'word';
+  }
+  const key = foldText(text).replace(/\$/g, 's');
+  if (SURNAME_PREFIX_PATTERN.test(key)) return 'surname';
+  const wordClass = key.includes('-')
+    ? classifyHyphenated(text, key)
+    : classifyWord(key);
+  if (isCalendarWord(key)) {
+    return wordClass === 'word' || key.endsWith('day') ? 'word' : 'ambiguous';
+  }
+  // With its accents, it is not the English word that it folds to.
+  return wordClass === 'word' && hasAccents(text) ? 'unknown' : wordClass;
 }
 
 function getLetterCase(text: string): Token['letterCase'] {
@@ -88,24 +104,24 @@ function restoreCapitalI(text: string): string {
   return isMisread ? `I${text.slice(1)}` : text;
 }
 
+function isInsideIdentifier({ line: { text }, start, end }: TextSpan): boolean {
+  const opening = text.slice(Math.max(start - 2, 0), start + 1);
+  return (
+    /[\d_@#\\=].$|[a-z]\.[a-z]/.test(opening) ||
+    /^(?:[_@=]|\d(?!\d?:)|\.[a-z]|\(\S?\))/.test(text.slice(end, end + 3))
+  );
+}
+
 /** The words of `line`, except those inside an identifier, path or file name. */
 export function tokenizeLine(line: TextLine): Token[] {
   const tokens: Token[] = [];
   let match: RegExpExecArray | null;
-  while ((match = TOKEN_PATTERN.exec(line.text))) {
+  // Engines read the "O" of "O'Brien" as a zero.
+  const lineText = line.text.replace(/\b0(?=['’][A-Z])/g, 'O');
+  while ((match = TOKEN_PATTERN.exec(lineText))) {
     const start = match.index;
     const end = start + match[0].length;
-    if (/[\d_@#\\=]/.test(line.text.charAt(start - 1))) continue;
-    if (
-      /^[a-z]\.[a-z]$/.test(line.text.slice(Math.max(start - 2, 0), start + 1))
-    )
-      continue;
-    if (
-      /^(?:[_@=]|\d(?!\d?:)|\.[a-z]|\(\S?\))/.test(
-        line.text.slice(end, end + 3),
-      )
-    )
-      continue;
+    if (isInsideIdentifier({ line, start, end })) continue;
     const text = restoreCapitalI(match[0]);
     tokens.push({
       line,

@@ -10,9 +10,9 @@ export const INTERFACE_WORDS = createWordSet(`
   fwd fyi gif haha hashtag hmm http https idk inbox info init ios ipad iphone ipsum
   json lol login logout lorem maps meetup menu misc mod nope offline okay omg
   online oops param pic playlist pls plugin podcast popup prev pro promo qty readme
-  repo sans screenshot selfie serif setup signup spam standup sync tech thx todo ultra
+  repo sans screenshot selfie serif setup signup spam sync tech thx todo
   unread upload url username util vegan via webcam website widget wifi wiki yay
-  yeah yep yoga yup`);
+  yeah yep yup`);
 
 /** Lists hold some of these as names, but on a screen they hardly ever are. */
 export const STOP_WORDS = createWordSet(`
@@ -37,12 +37,12 @@ export const NON_PERSON_SUFFIXES = createWordSet(`
   bay beach bistro bot bridge building cafe capital center centre church cinema
   city clinic cloud club co coffee college company corp county deli dental edition
   energy express falls festival fitness foods foundation fund gallery garden
-  gardens gmbh grill group gym hall harbor harbour health hospital hotel house hub
+  gardens gmbh grill group gym hall harbor harbour health hospital hotel house
   inc inn institute insurance island kitchen lab labs lake library llc ltd mall
   market media mini mobile motors museum music network news office palace park pay
   pharmacy pizza plan plaza plus press pro radio restaurant river road room school
   services shop shopping square st stadium station store street studio studios
-  support systems team theater theatre tower town travel ultra university valley`);
+  support systems team theater theatre tower town travel university valley`);
 
 /** Household names that the generated brand list lacks. */
 export const EXTRA_BRANDS = createWordSet(`

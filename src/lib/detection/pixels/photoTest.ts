@@ -127,6 +127,19 @@ function isSmiley(bitmap: Bitmap, rect: Rect): boolean {
   );
 }
 
+/** An icon or initials on one vivid colour, which JPEG noise shades like a photo. */
+function isBadge(pixels: Bitmap['pixels'], samples: number[]): boolean {
+  'worklet';
+  const dominant = findDominantSample(pixels, samples);
+  const channels = [0, 1, 2].map((channel) => pixels[dominant * 4 + channel]);
+  if (Math.max(...channels) - Math.min(...channels) < 90) return false;
+  const fill = samples.filter(
+    (sample) =>
+      getColorDistance(pixels, sample, dominant) <= SURROUND_TOLERANCE,
+  );
+  return fill.length >= 0.6 * samples.length;
+}
+
 export function isPhotoLike(
   bitmap: Bitmap,
   gradients: Uint8Array,
@@ -142,6 +155,7 @@ export function isPhotoLike(
     foreground.length >= 0.4 * samples.length &&
     removeDominantTone(pixels, foreground).length >= 0.25 * samples.length &&
     selectInterior(bitmap, rect, samples).length >= 0.15 * samples.length &&
+    !isBadge(pixels, samples) &&
     !isSmiley(bitmap, rect)
   );
 }

@@ -17,6 +17,10 @@ const LEADING_TIMESTAMP_PATTERN = new RegExp(
   'i',
 );
 
+const TRAILING_TIMESTAMP_PATTERN = new RegExp(
+  `\\b${TIMESTAMP}(?:,? \\d{4})?\\W+$`,
+  'i',
+);
 const LONE_TIMESTAMP_PATTERN = new RegExp(
   `^.{0,10}\\b${TIMESTAMP}\\b.{0,8}$`,
   'i',
@@ -29,6 +33,10 @@ export function isCalendarWord(word: string): boolean {
 /** Whether `text` opens with a time, a date or an age such as "3h". */
 export function startsWithTimestamp(text: string): boolean {
   return LEADING_TIMESTAMP_PATTERN.test(text);
+}
+
+export function endsWithTimestamp(text: string): boolean {
+  return TRAILING_TIMESTAMP_PATTERN.test(text);
 }
 
 /** Whether `text` is little more than a timestamp. */

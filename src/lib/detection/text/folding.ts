@@ -28,3 +28,7 @@ export function foldText(text: string): string {
         character.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
     );
 }
+
+export function hasAccents(text: string): boolean {
+  return /[À-ɏ]/.test(text);
+}

@@ -63,7 +63,11 @@ export function getHorizontalGap(left: Rect, right: Rect): number {
 }
 
 function splitAtGaps(line: RecognizedLine): TextLine[] {
-  const words = line.words.filter(({ text }) => text.trim() !== '');
+  // No line starts with a lone comma or quote: that is a speck of JPEG noise.
+  const words = line.words.filter(
+    ({ text }, index) =>
+      text.trim() !== '' && (index > 0 || !/^[.,:;'‘’_]$/.test(text)),
+  );
   if (words.length === 0) return [];
   const maxGap = MAX_WORD_GAP * getTextMetrics(words).capHeight;
   const groups: RecognizedWord[][] = [];

@@ -23,7 +23,7 @@ export function areAligned(a: TextLine, b: TextLine): boolean {
   return offset <= MAX_ALIGNMENT_OFFSET * Math.max(a.capHeight, b.capHeight);
 }
 
-export function getSizeRatio(a: TextLine, b: TextLine): number {
+function getSizeRatio(a: TextLine, b: TextLine): number {
   return Math.max(a.capHeight / b.capHeight, b.capHeight / a.capHeight);
 }
 

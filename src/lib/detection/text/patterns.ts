@@ -20,6 +20,13 @@ export function joinAlternatives(alternatives: string): string {
   return `(?:${alternatives.trim().split(/,\s+/).join('|')})`;
 }
 
+export function matchesAny(
+  patterns: Record<string, RegExp>,
+  text: string,
+): boolean {
+  return Object.values(patterns).some((pattern) => pattern.test(text));
+}
+
 export function countDigits(text: string): number {
   return text.replace(/\D/g, '').length;
 }
