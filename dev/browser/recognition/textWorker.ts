@@ -1,6 +1,6 @@
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import { findComponents } from '@/lib/detection/pixels/components';
-import { getMedian } from '@/lib/detection/statistics';
+import { getMedian } from '@/lib/statistics';
 import {
   clampValue,
   createRectFromEdges,

@@ -1,4 +1,4 @@
-import { getMedian } from '@/lib/detection/statistics';
+import { getMedian } from '@/lib/statistics';
 import {
   containsPoint,
   createRectFromEdges,

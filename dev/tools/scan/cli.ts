@@ -1,3 +1,4 @@
+import { reportJobError } from '../jobErrors';
 import { getInputUrl, runInToolPage } from '../toolPage';
 import type * as ScanPage from './page';
 
@@ -9,13 +10,9 @@ if (files.length === 0) {
 
 void runInToolPage<typeof ScanPage>(require.resolve('./page'), async (page) => {
   for (const file of files) {
-    try {
+    await reportJobError(file, async () => {
       const suggestions = await page.scanImage(getInputUrl(file));
       console.log(JSON.stringify({ file, suggestions }));
-    } catch (error) {
-      const [message] = (error as Error).message.split('\n');
-      console.error(`${file}: ${message.replace('jsHandle.evaluate: ', '')}`);
-      process.exitCode = 1;
-    }
+    });
   }
 });

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { getMedian } from '@/lib/detection/statistics';
+import { getMedian } from '@/lib/statistics';
 import type { Recognition } from '@/lib/services/scanner';
 import { ROOT_DIRECTORY } from '../../scripts/paths';
 import type { Timing } from '../bench/timing';

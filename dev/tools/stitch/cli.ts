@@ -12,7 +12,12 @@ void runInToolPage<typeof import('./page')>(
   require.resolve('./page'),
   async ({ findShifts }) => {
     for (const directory of directories) {
-await reportJobError(directory, async () => {
-const shifts = await findShifts(listShotPaths(directory).map(getInputUrl));
-console.log(JSON.stringify({ folder: directory, shifts }));
-});}});
+      await reportJobError(directory, async () => {
+        const shifts = await findShifts(
+          listShotPaths(directory).map(getInputUrl),
+        );
+        console.log(JSON.stringify({ folder: directory, shifts }));
+      });
+    }
+  },
+);

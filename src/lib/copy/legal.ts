@@ -73,6 +73,10 @@ export const LICENCES: LegalDocument = {
       body: 'JetBrains Mono, copyright the JetBrains Mono Project Authors.',
     },
     {
+      heading: 'Word lists',
+      body: 'Faker (MIT licence). SCOWL, copyright Kevin Atkinson and others, under its permissive notice. Unicode CLDR, copyright Unicode, Inc. (Unicode License v3). Simple Icons and Moby Words II (CC0). Names from the US Social Security Administration and the US Census (public domain).',
+    },
+    {
       heading: 'ML Kit terms',
       body: "Text recognition and face detection, under Google's ML Kit terms of service.",
     },

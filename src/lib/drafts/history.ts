@@ -1,6 +1,6 @@
 import type { Draft } from '@/lib/schemas/draft';
 
-export const MAX_UNDO_STEPS = 100;
+const MAX_UNDO_STEPS = 100;
 
 /** Two stacks around the current draft, each with its nearest entry last. */
 export interface History {

@@ -1,7 +1,7 @@
 import type { UsageCounter } from '@/lib/schemas/preferences';
 
 /** YYYY-MM-DD in the device's time zone. */
-export function getLocalDate(now: Date): string {
+function getLocalDate(now: Date): string {
   return [now.getFullYear(), now.getMonth() + 1, now.getDate()]
     .map((part) => String(part).padStart(2, '0'))
     .join('-');

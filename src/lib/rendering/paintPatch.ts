@@ -30,12 +30,12 @@ export interface OutputPatch extends Pick<
 const BLUR_SAMPLES_PER_RADIUS = 2;
 
 /** The standard deviation of the Gaussian, as in CSS `blur()`. */
-export function getBlurRadius(strength: number): number {
+function getBlurRadius(strength: number): number {
   'worklet';
   return strength * 3;
 }
 
-export function getBlockSize(strength: number): number {
+function getBlockSize(strength: number): number {
   'worklet';
   return Math.max(4, strength * 4);
 }

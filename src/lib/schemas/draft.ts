@@ -3,7 +3,7 @@ import { z } from 'zod';
 const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 const pixelLengthSchema = z.int().positive();
 
-export const rectSchema = z.object({
+const rectSchema = z.object({
   x: z.number(),
   y: z.number(),
   w: z.number().nonnegative(),

@@ -7,7 +7,7 @@ import type {
 } from '@/lib/services/device';
 import type { SettingsStore } from './settingsStore';
 
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 export interface LockState {
   isLocked: boolean;

@@ -1,6 +1,6 @@
 import { getBounds } from '@/lib/geometry/rect';
 import type { RecognizedWord } from '@/lib/services/scanner';
-import { getMedian } from '../statistics';
+import { getMedian } from '@/lib/statistics';
 
 export interface TextMetrics {
   baseline: number;

@@ -11,6 +11,7 @@ import {
   runAndDispose,
   toSkRect,
 } from '@/lib/skia/images';
+import { getMedian } from '@/lib/statistics';
 
 export type Rgb = [red: number, green: number, blue: number];
 
@@ -80,11 +81,9 @@ export function getLuma(color: Rgb): number {
 export function getMedianColor(colors: Rgb[]): Rgb | null {
   'worklet';
   if (colors.length === 0) return null;
-  const getMedian = (channel: number): number =>
-    new Uint8Array(colors.map((color) => color[channel])).sort()[
-      colors.length >> 1
-    ];
-  return [getMedian(0), getMedian(1), getMedian(2)];
+  const getChannel = (channel: number): number =>
+    getMedian(colors.map((color) => color[channel]));
+  return [getChannel(0), getChannel(1), getChannel(2)];
 }
 
 /** Rounds luma to `lumaStep` and each channel's offset from luma to half that. */

@@ -1,3 +1,4 @@
+import { getQuantile } from '@/lib/statistics';
 import {
   getPatchTop,
   measurePatchError,
@@ -5,7 +6,6 @@ import {
   PATCH_HEIGHT,
   ROUNDING_TOLERANCE,
 } from './patches';
-import { getQuantile } from './quantile';
 import type { ShotPair } from './shotPair';
 
 export interface RowRange {

@@ -1,7 +1,7 @@
 import type { Alignment } from './overlays';
 import type { RowRange } from './comparison';
 import { MIN_CONTRAST, PATCH_HEIGHT } from './patches';
-import { getMedianLuma } from './quantile';
+import { getMedianLuma } from './medianLuma';
 import type { ShotPair } from './shotPair';
 
 // Costs, relative to one patch of an overlay that stays in the result.

@@ -1,5 +1,5 @@
 import { ROUNDING_TOLERANCE, type Strip } from './patches';
-import { getMedianLuma } from './quantile';
+import { getMedianLuma } from './medianLuma';
 
 // Ratios of the shot's height.
 const MIN_KEYBOARD_RATIO = 0.22;

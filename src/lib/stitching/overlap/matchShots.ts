@@ -72,8 +72,9 @@ export function matchShots(upper: Shot, lower: Shot, ids: SeamIds): SeamMatch {
   const alignment = findAlignment(pair);
   const seamRows = alignment && findSeamRows(pair, alignment);
   if (seamRows) {
-const sidebars = findSidebars(pair);
-return { kind: 'overlap', seam: { ...ids, ...seamRows, sidebars } };}
+    const sidebars = findSidebars(pair);
+    return { kind: 'overlap', seam: { ...ids, ...seamRows, sidebars } };
+  }
   // Blank shots look fixed from top to bottom, yet have no bars.
   const hasViewport = pair.headerHeight < pair.upperFooterTop;
   return {

@@ -1,3 +1,4 @@
+import { getQuantile } from '@/lib/statistics';
 import { clampValue } from '@/lib/geometry/rect';
 import type { Alignment } from './overlays';
 import { getOverlapPatches, getTolerance } from './comparison';
@@ -8,7 +9,6 @@ import {
   MIN_CONTRAST,
   PATCH_HEIGHT,
 } from './patches';
-import { getQuantile } from './quantile';
 import type { ShotPair } from './shotPair';
 
 const PROBE_COUNT = 40;

@@ -20,11 +20,25 @@ export function findSidebars(pair: ShotPair): Rect[] {
     }
     return false;
   };
-  const toPixels = (column: number): number => Math.round((column * width) / columnCount);
+  const toPixels = (column: number): number =>
+    Math.round((column * width) / columnCount);
   return [
     { start: 0, end: columns[0] },
-    { start: columns[columns.length - 1] + 1, end: columnCount - SCROLLBAR_COLUMN_COUNT },
+    {
+      start: columns[columns.length - 1] + 1,
+      end: columnCount - SCROLLBAR_COLUMN_COUNT,
+    },
   ]
-    .filter(({ start, end }) => end - start >= MIN_SIDEBAR_COLUMN_COUNT && hasContent(start, end))
-    .map(({ start, end }) => createRectFromEdges(toPixels(start), headerHeight, toPixels(end), upperFooterTop));
+    .filter(
+      ({ start, end }) =>
+        end - start >= MIN_SIDEBAR_COLUMN_COUNT && hasContent(start, end),
+    )
+    .map(({ start, end }) =>
+      createRectFromEdges(
+        toPixels(start),
+        headerHeight,
+        toPixels(end),
+        upperFooterTop,
+      ),
+    );
 }

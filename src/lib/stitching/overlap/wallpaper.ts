@@ -1,3 +1,4 @@
+import { getQuantile } from '@/lib/statistics';
 import {
   type Comparison,
   getOverlapPatches,
@@ -10,7 +11,6 @@ import {
   type PatchGrid,
   ROUNDING_TOLERANCE,
 } from './patches';
-import { getQuantile } from './quantile';
 import type { ShotPair } from './shotPair';
 
 const TONE_COUNT = 256;
