@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { serialize } from 'node:v8';
 import { buildSync } from 'esbuild';
-import { getQuantile } from '@/lib/stitching/overlap/quantile';
+import { getQuantile } from '@/lib/statistics';
 import { getInputUrl, runInToolPage } from '../toolPage';
 import { listShotPaths } from './cases';
 import type { StripTimes } from './speedPage';
