@@ -23,6 +23,13 @@ test('finds a misread mention of a known person', () => {
   ]);
 });
 
+test('finds a mention that follows another capitalised word', () => {
+  const rows = ['the build is red. Ping Mireille if it stays so'];
+  expect(listTexts(rows, { knownNames: ['Mireille Dubois'] })).toEqual([
+    expect.stringContaining('Mireille'),
+  ]);
+});
+
 test('finds a person known from another source', () => {
   expect(listTexts(['Vorlanda'], { knownNames: ['Vorlanda Quill'] })).toEqual([
     'Vorlanda',

@@ -58,6 +58,12 @@ function addPeerEvidence(
     let { score } = candidate;
     if (candidate.tokens.every(isKnown))
       score += candidate.tokens.some(isNameLike) ? 0.6 : 0.3;
+    else if (
+      candidate.tokens
+        .filter(isNameLike)
+        .some(({ key }) => nameWords.includes(key))
+    )
+      score += 0.3;
     if (sureNames.some((name) => areListedTogether(name, candidate)))
       score += 0.3;
     const isPlainWord =
