@@ -22,11 +22,13 @@ function findCopies(
 
   const repeats = [
     { region: getRows(0, headerHeight), offset: 0, clip: getFullRect(to) },
-    {
-      region: getRows(headerHeight, footerTop),
-      offset: from.assetId === seam.upperId ? -shift : shift,
-      clip: getRows(headerHeight, to.height - footerHeight),
-    },
+    ...subtractRects(getRows(headerHeight, footerTop), sidebars).map(
+      (region) => ({
+        region,
+        offset: from.assetId === seam.upperId ? -shift : shift,
+        clip: getRows(headerHeight, to.height - footerHeight),
+      }),
+    ),
     {
       region: getRows(footerTop, from.height),
       offset: to.height - from.height,
