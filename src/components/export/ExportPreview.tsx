@@ -17,7 +17,7 @@ import { usePlan } from '@/lib/stores/context';
 import type { ExportSession } from './useExport';
 
 // In dp: the header, the details check, the size line and the footer.
-const SURROUNDING_HEIGHT = 400;
+const SURROUNDING_HEIGHT = 440;
 const AD_HEIGHT = 62;
 const MIN_PREVIEW_WIDTH = 110;
 
