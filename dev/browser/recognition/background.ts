@@ -1,10 +1,11 @@
-import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
+import { type Bitmap } from '@/lib/detection/pixels/bitmap';
 import { findComponents } from '@/lib/detection/pixels/components';
 import {
   findDominantSample,
   sampleEllipse,
 } from '@/lib/detection/pixels/photoTest';
 import { clampValue } from '@/lib/geometry/rect';
+import { getPixelDistance } from '@/lib/skia/pixels';
 
 const FLAT_TOLERANCE = 6;
 const FILL_TOLERANCE = 12;
@@ -21,7 +22,7 @@ function isFlatAround(
 ): boolean {
   for (let y = -radiusY; y <= radiusY; y++) {
     for (let x = -radiusX; x <= radiusX; x++) {
-      const distance = getColorDistance(pixels, center, center + y * width + x);
+      const distance = getPixelDistance(pixels, center, center + y * width + x);
       if (distance > FLAT_TOLERANCE) return false;
     }
   }
@@ -39,7 +40,7 @@ export function fillBackground(bitmap: Bitmap, blockSize: number): Int32Array {
   let queueLength = 0;
   const fillPixel = (index: number, seed: number): void => {
     if (seeds[index] !== NO_SEED) return;
-    if (getColorDistance(pixels, index, seed) > FILL_TOLERANCE) return;
+    if (getPixelDistance(pixels, index, seed) > FILL_TOLERANCE) return;
     seeds[index] = seed;
     queue[queueLength++] = index;
   };
@@ -93,7 +94,7 @@ export function fillSolidShapes(
     const seed = findDominantSample(pixels, samples);
     const isFill = (index: number): boolean =>
       seeds[index] === NO_SEED &&
-      getColorDistance(pixels, index, seed) <= SHAPE_TOLERANCE;
+      getPixelDistance(pixels, index, seed) <= SHAPE_TOLERANCE;
     const isSolid = samples.every((index) => seeds[index] === NO_SEED);
     // A large "B" is solid too, but is no wider than it is tall.
     const minFillRatio = w > 1.5 * h ? 0.5 : 0.75;
@@ -142,8 +143,8 @@ export function createBackgroundEstimator(
     );
     // Text widens one side of the distribution, and texture both.
     const spread = Math.min(
-      getColorDistance(pixels, median, lower),
-      getColorDistance(pixels, median, upper),
+      getPixelDistance(pixels, median, lower),
+      getPixelDistance(pixels, median, upper),
     );
     return { median, spread };
   };

@@ -1,13 +1,14 @@
-import {
-  type Bitmap,
-  computeGradients,
-  getColorDistance,
-} from '@/lib/detection/pixels/bitmap';
+import { type Bitmap, computeGradients } from '@/lib/detection/pixels/bitmap';
 import { findComponents } from '@/lib/detection/pixels/components';
 import { isPhotoLike } from '@/lib/detection/pixels/photoTest';
-import { getElongation } from '@/lib/detection/regions';
-import { inflateRect, intersectRects, type Size } from '@/lib/geometry/rect';
+import {
+  getElongation,
+  inflateRect,
+  intersectRects,
+  type Size,
+} from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
+import { getPixelDistance } from '@/lib/skia/pixels';
 import { maskForeground } from './background';
 
 const MIN_BOUNDARY_CONTRAST = 28;
@@ -61,7 +62,7 @@ export function eraseBoundaries(
       run.length <= maxThickness &&
       before >= 0 &&
       after >= 0 &&
-      getColorDistance(bitmap.pixels, before, after) >= MIN_BOUNDARY_CONTRAST
+      getPixelDistance(bitmap.pixels, before, after) >= MIN_BOUNDARY_CONTRAST
     ) {
       eraseRun(contrasts, run);
     }

@@ -1,5 +1,6 @@
-import { type Bitmap, getColorDistance } from '@/lib/detection/pixels/bitmap';
+import { type Bitmap } from '@/lib/detection/pixels/bitmap';
 import { clampValue, type Size } from '@/lib/geometry/rect';
+import { getPixelDistance } from '@/lib/skia/pixels';
 import {
   createBackgroundEstimator,
   fillBackground,
@@ -43,7 +44,7 @@ function measureContrast(
           ? flatBackground
           : estimateBackground(x, y);
         contrasts[row + x] = Math.max(
-          getColorDistance(pixels, row + x, median) - 2 * spread,
+          getPixelDistance(pixels, row + x, median) - 2 * spread,
           0,
         );
       }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Notice, Pill, ProgressBar } from '@/components/ui';
 import { formatCount } from '@/lib/copy/counts';
 import type { CombineLayout } from '@/lib/schemas/draft';
-import type { Scene } from '@/lib/stitching/scene';
+import { findSeam, type Scene } from '@/lib/stitching/scene';
 import type { OverlapSearch } from './useOverlaps';
 
 interface JoinOfferProps {
@@ -38,10 +38,7 @@ export function JoinOffer({
 
   const { joined } = state.result;
   const hasUnjoinedOverlap = joined.seams.some(
-    ({ upperId, lowerId }) =>
-      !scene.seams.some(
-        (seam) => seam.upperId === upperId && seam.lowerId === lowerId,
-      ),
+    ({ upperId, lowerId }) => !findSeam(scene.seams, upperId, lowerId),
   );
   if (hasUnjoinedOverlap) {
     return (

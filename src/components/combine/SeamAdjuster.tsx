@@ -10,6 +10,7 @@ import {
   type SeamTrims,
 } from '@/lib/stitching/layoutEdits';
 import type { SeamMatch } from '@/lib/stitching/overlap/finder';
+import { findSeam } from '@/lib/stitching/scene';
 import type { LayoutEditProps } from './LayoutControls';
 
 interface SeamAdjusterProps extends LayoutEditProps {
@@ -30,10 +31,7 @@ export function SeamAdjuster({
 }: SeamAdjusterProps): ReactNode {
   useBackButton(onClose);
   const ids = { upperId: upper.assetId, lowerId: lower.assetId };
-  const seam = layout.seams.find(
-    ({ upperId, lowerId }) =>
-      upperId === ids.upperId && lowerId === ids.lowerId,
-  );
+  const seam = findSeam(layout.seams, upper.assetId, lower.assetId);
   const trims = seam
     ? getSeamTrims(seam, upper)
     : { upperTrim: 0, lowerTrim: 0 };

@@ -1,11 +1,5 @@
-import { getArea, getCoveredRatio } from '@/lib/geometry/rect';
+import { getArea, getCoveredRatio, getElongation } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-
-/** The longer side of `rect` divided by the shorter. */
-export function getElongation({ w, h }: Rect): number {
-  'worklet';
-  return Math.max(w / h, h / w);
-}
 
 export function isMostlyInside(rect: Rect, covers: Rect[]): boolean {
   'worklet';

@@ -38,6 +38,12 @@ export function getArea(rect: Rect): number {
   return rect.w * rect.h;
 }
 
+/** The longer side of `rect` divided by the shorter. */
+export function getElongation({ w, h }: Rect): number {
+  'worklet';
+  return Math.max(w / h, h / w);
+}
+
 export function getCenter(rect: Rect): Point {
   'worklet';
   return { x: rect.x + rect.w / 2, y: rect.y + rect.h / 2 };

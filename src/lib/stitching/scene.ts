@@ -44,13 +44,20 @@ export function orderSources(
   );
 }
 
+export function findSeam(
+  seams: Seam[],
+  upperId: string,
+  lowerId: string,
+): Seam | undefined {
+  return seams.find(
+    (seam) => seam.upperId === upperId && seam.lowerId === lowerId,
+  );
+}
+
 function getActiveSeams({ mode, order, seams }: CombineLayout): Seam[] {
   if (mode !== 'vertical') return [];
   return order.flatMap(
-    (assetId, index) =>
-      seams.find(
-        (seam) => seam.upperId === assetId && seam.lowerId === order[index + 1],
-      ) ?? [],
+    (assetId, index) => findSeam(seams, assetId, order[index + 1]) ?? [],
   );
 }
 

@@ -1,24 +1,9 @@
 import type { Size } from '@/lib/geometry/rect';
+import { getPixelDistance } from '@/lib/skia/pixels';
 
 export interface Bitmap extends Size {
   /** Opaque RGBA. */
   pixels: Uint8Array | Uint8ClampedArray;
-}
-
-/** The largest channel difference between the pixels at two pixel indices. */
-export function getColorDistance(
-  pixels: Bitmap['pixels'],
-  indexA: number,
-  indexB: number,
-): number {
-  'worklet';
-  const a = indexA * 4;
-  const b = indexB * 4;
-  return Math.max(
-    Math.abs(pixels[a] - pixels[b]),
-    Math.abs(pixels[a + 1] - pixels[b + 1]),
-    Math.abs(pixels[a + 2] - pixels[b + 2]),
-  );
 }
 
 /** For each pixel, its distance in colour from its left or upper neighbour. */
@@ -40,8 +25,8 @@ export function computeGradients({
       const color = colors[index];
       if (color === colors[index - 1] && color === colors[index - width])
         continue;
-      const horizontal = getColorDistance(pixels, index, index - 1);
-      const vertical = getColorDistance(pixels, index, index - width);
+      const horizontal = getPixelDistance(pixels, index, index - 1);
+      const vertical = getPixelDistance(pixels, index, index - width);
       gradients[index] = horizontal > vertical ? horizontal : vertical;
     }
   }

@@ -1,6 +1,10 @@
-import { getBounds, inflateRect, intersectRects } from '@/lib/geometry/rect';
+import {
+  getBounds,
+  getElongation,
+  inflateRect,
+  intersectRects,
+} from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { getElongation } from '../regions';
 import type { Bitmap } from './bitmap';
 
 export interface CodeRegion {

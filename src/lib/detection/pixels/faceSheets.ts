@@ -2,6 +2,7 @@ import {
   containsPoint,
   getArea,
   getCenter,
+  getElongation,
   getFitScale,
   inflateRect,
   intersectRects,
@@ -9,7 +10,6 @@ import {
   type Size,
 } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { getElongation } from '../regions';
 
 /** `picture`, in source pixels, is drawn at `target` on its sheet. */
 interface SheetCell {

@@ -1,6 +1,7 @@
 import { clampValue, inflateRect } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { type Bitmap, getColorDistance } from './bitmap';
+import { getPixelDistance } from '@/lib/skia/pixels';
+import { type Bitmap } from './bitmap';
 
 const SAMPLES_PER_SIDE = 24;
 const TONE_TOLERANCE = 14;
@@ -79,7 +80,7 @@ function removeDominantTone(
   'worklet';
   const dominant = findDominantSample(pixels, samples);
   return samples.filter(
-    (sample) => getColorDistance(pixels, sample, dominant) > TONE_TOLERANCE,
+    (sample) => getPixelDistance(pixels, sample, dominant) > TONE_TOLERANCE,
   );
 }
 
@@ -98,7 +99,7 @@ function selectInterior(
   return samples.filter((sample) =>
     offsets.every(
       (offset) =>
-        getColorDistance(pixels, sample + offset, surround) >
+        getPixelDistance(pixels, sample + offset, surround) >
         SURROUND_TOLERANCE,
     ),
   );
@@ -135,7 +136,7 @@ function isBadge(pixels: Bitmap['pixels'], samples: number[]): boolean {
   if (Math.max(...channels) - Math.min(...channels) < 90) return false;
   const fill = samples.filter(
     (sample) =>
-      getColorDistance(pixels, sample, dominant) <= SURROUND_TOLERANCE,
+      getPixelDistance(pixels, sample, dominant) <= SURROUND_TOLERANCE,
   );
   return fill.length >= 0.6 * samples.length;
 }

@@ -1,6 +1,6 @@
-import { getCoveredRatio } from '@/lib/geometry/rect';
+import { getCoveredRatio, getElongation } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
-import { getElongation, isFragmentOf, removeFragments } from '../regions';
+import { isFragmentOf, removeFragments } from '../regions';
 import type { Bitmap } from './bitmap';
 import { findComponents } from './components';
 import { isPhotoLike, isShaded } from './photoTest';

@@ -1,7 +1,8 @@
+import { getPixelDistance } from '@/lib/skia/pixels';
 import {
   getColorDistance,
   getMedianColor,
-  getPixelDistance,
+  getPixelColor,
   type Rgb,
   type Samples,
 } from './samples';
@@ -39,12 +40,12 @@ export function findPanelColor(
   const minRunLength = Math.max(MIN_PANEL_RUN_LENGTH, width * 0.7);
   const runColors: Rgb[] = [];
   for (let y = 0; y < height; y++) {
-    const center = (y * width + (width >> 1)) * 4;
-    const color: Rgb = [pixels[center], pixels[center + 1], pixels[center + 2]];
-    if (pixels[center + 3] === 0) continue;
+    const center = y * width + (width >> 1);
+    const color = getPixelColor(pixels, center);
+    if (pixels[center * 4 + 3] === 0) continue;
     if (getColorDistance(color, surroundColor) <= FLAT_TOLERANCE) continue;
     const matchesCenter = (x: number): boolean =>
-      getPixelDistance(pixels, center, (y * width + x) * 4) <= FLAT_TOLERANCE;
+      getPixelDistance(pixels, center, y * width + x) <= FLAT_TOLERANCE;
     let left = width >> 1;
     let right = left;
     while (left > 0 && matchesCenter(left - 1)) left--;

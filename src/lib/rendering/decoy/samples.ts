@@ -35,32 +35,23 @@ export function sampleRegion(image: SkImage, rect: Rect, size: Size): Samples {
   return { width: size.width, height: size.height, pixels };
 }
 
+export function getPixelColor(pixels: Uint8Array, index: number): Rgb {
+  'worklet';
+  return [pixels[index * 4], pixels[index * 4 + 1], pixels[index * 4 + 2]];
+}
+
 /** The readable colours inside `rect`, which has whole coordinates. */
 export function listColors({ pixels, width }: Samples, rect: Rect): Rgb[] {
   'worklet';
   const colors: Rgb[] = [];
   for (let y = rect.y; y < rect.y + rect.h; y++) {
     for (let x = rect.x; x < rect.x + rect.w; x++) {
-      const offset = (y * width + x) * 4;
-      if (pixels[offset + 3] === 0) continue;
-      colors.push([pixels[offset], pixels[offset + 1], pixels[offset + 2]]);
+      const index = y * width + x;
+      if (pixels[index * 4 + 3] === 0) continue;
+      colors.push(getPixelColor(pixels, index));
     }
   }
   return colors;
-}
-
-/** The largest channel difference between the pixels at two byte offsets. */
-export function getPixelDistance(
-  pixels: Uint8Array,
-  offsetA: number,
-  offsetB: number,
-): number {
-  'worklet';
-  return Math.max(
-    Math.abs(pixels[offsetA] - pixels[offsetB]),
-    Math.abs(pixels[offsetA + 1] - pixels[offsetB + 1]),
-    Math.abs(pixels[offsetA + 2] - pixels[offsetB + 2]),
-  );
 }
 
 export function getColorDistance(a: Rgb, b: Rgb): number {

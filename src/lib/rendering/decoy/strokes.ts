@@ -1,7 +1,8 @@
+import { getPixelDistance } from '@/lib/skia/pixels';
 import {
   getColorDistance,
   getLuma,
-  getPixelDistance,
+  getPixelColor,
   type Rgb,
   type Samples,
 } from './samples';
@@ -38,25 +39,20 @@ function listStrokes(
 ): Stroke[] {
   'worklet';
   const strokes: Stroke[] = [];
-  const edgeOffset = EDGE_WIDTH * 4;
   for (let y = 0; y < height; y++) {
-    const rowEnd = (y + 1) * width * 4 - edgeOffset;
-    let start = y * width * 4 + edgeOffset;
-    for (let next = start + 4; next < rowEnd; next += 4) {
+    const rowEnd = (y + 1) * width - EDGE_WIDTH;
+    let start = y * width + EDGE_WIDTH;
+    for (let next = start + 1; next < rowEnd; next++) {
       if (getPixelDistance(pixels, start, next) <= tolerance) continue;
-      const strokeWidth = (next - start) / 4;
+      const strokeWidth = next - start;
       if (strokeWidth >= minWidth && strokeWidth <= MAX_STROKE_WIDTH) {
-        const middle = start + (strokeWidth >> 1) * 4;
+        const middle = start + (strokeWidth >> 1);
         const contrast = Math.min(
-          getPixelDistance(pixels, middle, start - edgeOffset),
-          getPixelDistance(pixels, middle, next - 4 + edgeOffset),
+          getPixelDistance(pixels, middle, start - EDGE_WIDTH),
+          getPixelDistance(pixels, middle, next - 1 + EDGE_WIDTH),
         );
         if (contrast >= MIN_CONTRAST) {
-          const color: Rgb = [
-            pixels[middle],
-            pixels[middle + 1],
-            pixels[middle + 2],
-          ];
+          const color = getPixelColor(pixels, middle);
           strokes.push({ row: y, color, contrast });
         }
       }

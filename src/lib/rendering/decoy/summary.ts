@@ -1,5 +1,5 @@
 import { BlendMode, Skia, type SkImage } from '@shopify/react-native-skia';
-import { getFullRect, inflateRect, type Size } from '@/lib/geometry/rect';
+import { getElongation, getFullRect, inflateRect } from '@/lib/geometry/rect';
 import type { Rect } from '@/lib/schemas/draft';
 import { drawToImage, runAndDispose, toSkRect } from '@/lib/skia/images';
 import { drawOpaqueImage } from '../canvas';
@@ -23,11 +23,12 @@ const MAX_SCANLINE_LENGTH = 2048;
 const MAX_LINE_HEIGHT = 200;
 const MIN_LINE_ASPECT_RATIO = 2.5;
 
-function isLineShaped({ width, height }: Size): boolean {
+function isLineShaped(rect: Rect): boolean {
   'worklet';
-  const shortSide = Math.min(width, height);
-  const aspectRatio = Math.max(width, height) / shortSide;
-  return shortSide <= MAX_LINE_HEIGHT && aspectRatio >= MIN_LINE_ASPECT_RATIO;
+  return (
+    Math.min(rect.w, rect.h) <= MAX_LINE_HEIGHT &&
+    getElongation(rect) >= MIN_LINE_ASPECT_RATIO
+  );
 }
 
 /** `region` is the area with one more pixel on each side. */
@@ -49,7 +50,7 @@ function summarizeRegion(region: SkImage, isPortrait: boolean): AreaSummary {
   // text, the colours come from the pixels around the area.
   const grid = buildSurroundGrid(region);
   const isSurroundFlat = grid.colors.length === 1;
-  const photo = isLineShaped(size) ? null : samplePhoto(region, interior);
+  const photo = isLineShaped(interior) ? null : samplePhoto(region, interior);
   if (photo && hasPhotoColors(listColors(photo, getFullRect(photo)))) {
     const text = detectText(scanlines);
     if (text !== 'absent' && !isSurroundFlat) return { kind: 'photo', grid };

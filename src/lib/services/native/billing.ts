@@ -15,6 +15,7 @@ import {
   requestPurchase,
   restorePurchases,
 } from 'expo-iap';
+import { createEmitter } from '@/lib/async/emitter';
 import { applyTimeout } from '@/lib/async/task';
 import type {
   BillingService,
@@ -152,12 +153,12 @@ async function subscribeToPro(): Promise<PurchaseOutcome> {
 }
 
 export function createBilling(): BillingService {
-  const entitlementListeners = new Set<() => void>();
+  const entitlementChanges = createEmitter();
   // Receives every purchase: immediate, approved late, or renewed.
   purchaseUpdatedListener((purchase) => {
     if (!isPaidProPurchase(purchase)) return;
     void acknowledgePurchases([purchase]);
-    entitlementListeners.forEach((listener) => listener());
+    entitlementChanges.emit();
   });
 
   return {
@@ -176,9 +177,6 @@ export function createBilling(): BillingService {
         packageNameAndroid: Constants.expoConfig?.android?.package,
       });
     },
-    onEntitlementChanged(listener) {
-      entitlementListeners.add(listener);
-      return () => void entitlementListeners.delete(listener);
-    },
+    onEntitlementChanged: entitlementChanges.subscribe,
   };
 }
